@@ -1,0 +1,61 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  '@reduxjs/toolkit',
+  'immer',
+  'react-redux',
+  'd3-',
+  'p-limit',
+  'yocto-queue',
+];
+
+const sharedConfig = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setupRuntime.ts'],
+};
+
+function createTimeZoneProject(timeZone) {
+  return {
+    ...sharedConfig,
+    displayName: timeZone,
+    testEnvironment: '<rootDir>/test/support/TimeZoneEnvironment.js',
+    testEnvironmentOptions: { timeZone },
+    testMatch: ['<rootDir>/lib/kakeibo/calendar.test.ts'],
+  };
+}
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/lib/device/**/*.test.ts'],
+    setupFilesAfterEnv: [
+      ...sharedConfig.setupFilesAfterEnv,
+      '<rootDir>/test/support/setupNativeViews.ts',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/lib/device/'],
+    },
+    // Both zones observe daylight saving; Santiago's clocks change at midnight.
+    createTimeZoneProject('Pacific/Auckland'),
+    createTimeZoneProject('America/Santiago'),
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
