@@ -1,0 +1,51 @@
+export type DecimalCount = 0 | 2;
+
+type Currency = {
+  symbol: string;
+  /** Decimals in daily use, which for IDR and HUF differs from ISO 4217. */
+  decimals: DecimalCount;
+  /** A local spelling that the amount parser accepts besides `symbol`. */
+  localSymbol?: string;
+};
+
+const CURRENCIES = {
+  EUR: { symbol: '€', decimals: 2 },
+  USD: { symbol: '$', decimals: 2 },
+  GBP: { symbol: '£', decimals: 2 },
+  JPY: { symbol: '¥', decimals: 0, localSymbol: '円' },
+  CHF: { symbol: 'CHF', decimals: 2, localSymbol: 'Fr.' },
+  CAD: { symbol: '$', decimals: 2 },
+  AUD: { symbol: '$', decimals: 2, localSymbol: 'A$' },
+  NZD: { symbol: '$', decimals: 2 },
+  CNY: { symbol: '¥', decimals: 2, localSymbol: '元' },
+  HKD: { symbol: '$', decimals: 2 },
+  SGD: { symbol: '$', decimals: 2, localSymbol: 'S$' },
+  KRW: { symbol: '₩', decimals: 0, localSymbol: '원' },
+  INR: { symbol: '₹', decimals: 2, localSymbol: 'Rs.' },
+  IDR: { symbol: 'Rp', decimals: 0, localSymbol: 'Rp.' },
+  THB: { symbol: '฿', decimals: 2 },
+  PHP: { symbol: '₱', decimals: 2 },
+  SEK: { symbol: 'kr', decimals: 2, localSymbol: 'kr.' },
+  NOK: { symbol: 'kr', decimals: 2, localSymbol: 'kr.' },
+  DKK: { symbol: 'kr', decimals: 2, localSymbol: 'kr.' },
+  PLN: { symbol: 'zł', decimals: 2 },
+  CZK: { symbol: 'Kč', decimals: 2 },
+  HUF: { symbol: 'Ft', decimals: 0 },
+  RON: { symbol: 'lei', decimals: 2 },
+  TRY: { symbol: '₺', decimals: 2, localSymbol: 'TL' },
+  BRL: { symbol: 'R$', decimals: 2 },
+  MXN: { symbol: '$', decimals: 2 },
+  ZAR: { symbol: 'R', decimals: 2 },
+} satisfies Record<string, Currency>;
+
+export type CurrencyCode = keyof typeof CURRENCIES;
+
+export const CURRENCY_CODES = Object.keys(CURRENCIES) as CurrencyCode[];
+
+export function getCurrency(code: CurrencyCode): Currency {
+  return CURRENCIES[code];
+}
+
+export function isCurrencyCode(text: string): text is CurrencyCode {
+  return Object.hasOwn(CURRENCIES, text);
+}
