@@ -1,0 +1,29 @@
+import { JournalError } from '@/lib/kakeibo/errors';
+import type { SqlConnection } from '@/lib/ports';
+
+const BUSY_TIMEOUT_MS = 1000;
+
+/** Returns the first column of the first row, or 0 with no rows. */
+export async function queryNumber(connection: SqlConnection, sql: string): Promise<number> {
+  const rows = await connection.executeQuery(sql);
+  return Number(rows[0]?.[0] ?? 0);
+}
+
+/** Writes to the file header, so call it only after the file is identified as a journal. */
+export async function configureConnection(connection: SqlConnection): Promise<void> {
+  await connection.executeScript(`
+    pragma busy_timeout = ${BUSY_TIMEOUT_MS};
+    pragma journal_mode = wal;
+    pragma synchronous = full;
+    pragma secure_delete = on;
+    pragma foreign_keys = on;
+  `);
+}
+
+export async function checkpointWal(connection: SqlConnection): Promise<void> {
+  // A blocked checkpoint does not throw; it returns busy = 1.
+  const busy = await queryNumber(connection, 'pragma wal_checkpoint(truncate)');
+  if (busy !== 0) {
+    throw new JournalError('checkpointBlocked', `wal_checkpoint returned busy = ${busy}`);
+  }
+}
