@@ -10,12 +10,14 @@ const UNTRANSPILED_PACKAGES = [
   'immer',
   'react-redux',
   'd3-',
+  'emoji-regex',
   'p-limit',
   'yocto-queue',
 ];
 
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transform: { '\\.(m?js|ts)$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupRuntime.ts'],
 };
@@ -35,6 +37,8 @@ function createPlatformProject(platform) {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    // Merged with the preset's transform, which does not cover this extension.
+    transform: { '\\.mjs$': 'babel-jest' },
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/lib/device/**/*.test.ts'],
     setupFilesAfterEnv: [
       ...sharedConfig.setupFilesAfterEnv,

@@ -1,0 +1,44 @@
+import { ALL_DATES, getMonthOf } from '@/lib/kakeibo/calendar';
+import { getCurrency, type CurrencyCode } from '@/lib/kakeibo/currencies';
+import { RESCALE_FACTOR } from '@/lib/kakeibo/money';
+import { listPlanAmounts } from '@/lib/kakeibo/plan';
+import type { Settings } from '@/lib/kakeibo/settings';
+import type { Repository } from '@/lib/ports';
+
+import { commitChange, type Journal } from './journal';
+import { runWithSnapshot } from './snapshots';
+
+/** Switches currency inside the caller's transaction, keeping the face value of every amount. */
+export async function applyCurrency(
+  repository: Repository,
+  currencyCode: CurrencyCode,
+): Promise<Settings> {
+  const previous = await repository.getSettings();
+  const { decimals } = getCurrency(currencyCode);
+  const wouldLoseFractions =
+    decimals < previous.storedDecimals && (await repository.hasFractionalAmounts());
+  const storedDecimals = wouldLoseFractions ? previous.storedDecimals : decimals;
+
+  if (storedDecimals !== previous.storedDecimals) await repository.rescaleAmounts(storedDecimals);
+  const settings = { ...previous, currencyCode, storedDecimals };
+  await repository.saveSettings(settings);
+  return settings;
+}
+
+export async function changeCurrency(journal: Journal, currencyCode: CurrencyCode): Promise<void> {
+  await runWithSnapshot(journal, 'currency', () =>
+    commitChange(journal, (repository) => applyCurrency(repository, currencyCode)),
+  );
+}
+
+/** Returns one of the user's amounts, scaled to 2 decimals, for the currency change warning. */
+export function getExampleHundredths(journal: Journal): Promise<number | null> {
+  return journal.database.runRead(async (repository) => {
+    const { storedDecimals } = await repository.getSettings();
+    const [latestEntry] = await repository.searchEntries({}, 1);
+    const latestPlan = await repository.getPreviousPlan(getMonthOf(ALL_DATES.to));
+    const amountMinor = latestEntry?.amountMinor ?? (latestPlan && listPlanAmounts(latestPlan)[0]);
+    if (!amountMinor) return null;
+    return storedDecimals === 2 ? amountMinor : amountMinor * RESCALE_FACTOR;
+  });
+}

@@ -1,0 +1,93 @@
+import { toDay } from '@/lib/kakeibo/calendar';
+import type { DatabaseState, FileLocation, JournalServices } from '@/lib/ports';
+
+import { getToday, type Journal } from './journal';
+
+const SNAPSHOT_REASONS = ['daily', 'restore', 'import', 'migration', 'currency'] as const;
+export type SnapshotReason = (typeof SNAPSHOT_REASONS)[number];
+
+export type Snapshot = DatabaseState & {
+  location: FileLocation;
+  /** Orders snapshots. `createdAt` cannot, because the user may set the clock back. */
+  sequenceNumber: number;
+  reason: SnapshotReason;
+  createdAt: Date;
+};
+
+const MAX_DAILY_SNAPSHOT_COUNT = 7;
+const MAX_OTHER_SNAPSHOT_COUNT = 3;
+
+// The file name carries the metadata, so listing works when the journal itself does not open.
+function formatFileName(snapshot: Omit<Snapshot, 'location'>): string {
+  const { sequenceNumber, reason, createdAt, entryCount, revision } = snapshot;
+  return `${sequenceNumber}-${reason}-${createdAt.getTime()}-${entryCount}-${revision}.db`;
+}
+
+function parseFileName(name: string): Snapshot | null {
+  const match = /^(\d+)-([a-z]+)-(\d+)-(\d+)-(\d+)\.db$/.exec(name);
+  const reason = SNAPSHOT_REASONS.find((candidate) => candidate === match?.[2]);
+  if (!match || !reason) return null;
+  return {
+    location: { directory: 'snapshots', name },
+    sequenceNumber: Number(match[1]),
+    reason,
+    createdAt: new Date(Number(match[3])),
+    entryCount: Number(match[4]),
+    revision: Number(match[5]),
+  };
+}
+
+/** Newest first. */
+export async function listSnapshots({
+  files,
+}: Pick<JournalServices, 'files'>): Promise<Snapshot[]> {
+  const fileNames = await files.listFileNames('snapshots');
+  return fileNames
+    .map(parseFileName)
+    .filter((snapshot) => snapshot !== null)
+    .sort((first, second) => second.sequenceNumber - first.sequenceNumber);
+}
+
+async function createSnapshot(journal: Journal, reason: SnapshotReason): Promise<void> {
+  const [latestSnapshot] = await listSnapshots(journal);
+  const name = formatFileName({
+    ...(await journal.database.getState()),
+    sequenceNumber: (latestSnapshot?.sequenceNumber ?? 0) + 1,
+    reason,
+    createdAt: journal.clock.getNow(),
+  });
+  await journal.database.writeCopy({ directory: 'snapshots', name });
+}
+
+async function pruneSnapshots(journal: Journal): Promise<void> {
+  const snapshots = await listSnapshots(journal);
+  const expiredSnapshots = [
+    ...snapshots.filter(({ reason }) => reason === 'daily').slice(MAX_DAILY_SNAPSHOT_COUNT),
+    ...snapshots.filter(({ reason }) => reason !== 'daily').slice(MAX_OTHER_SNAPSHOT_COUNT),
+  ];
+  for (const { location } of expiredSnapshots) await journal.files.deleteFile(location);
+}
+
+/** Takes a snapshot, runs `operation`, and prunes old snapshots only if it succeeded. */
+export async function runWithSnapshot<Result>(
+  journal: Journal,
+  reason: Exclude<SnapshotReason, 'daily'>,
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  await createSnapshot(journal, reason);
+  const result = await operation();
+  // `operation` is committed, so a pruning failure must not report it as failed. The next prune retries.
+  await pruneSnapshots(journal).catch(() => undefined);
+  return result;
+}
+
+export async function createDailySnapshotIfDue(journal: Journal): Promise<void> {
+  const { revision } = await journal.database.getState();
+  const latestDaily = (await listSnapshots(journal)).find(({ reason }) => reason === 'daily');
+  const hasChanged = revision !== (latestDaily?.revision ?? 0);
+  const isTakenToday = latestDaily && toDay(latestDaily.createdAt) === getToday(journal);
+  if (!hasChanged || isTakenToday) return;
+
+  await createSnapshot(journal, 'daily');
+  await pruneSnapshots(journal);
+}
