@@ -1,0 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { IdGenerator } from '@/lib/ports';
+
+export const ids: IdGenerator = { generateId: () => randomUUID() };
