@@ -12,6 +12,8 @@ export function createOrm(connection: SqlConnection): Orm {
       // For "get" the proxy expects one row, or undefined, although its type omits undefined.
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
+    // No batch callback. The driver reads `casing` only from the third argument.
+    undefined,
     { casing: 'snake_case' },
   );
 }

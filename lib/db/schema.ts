@@ -188,7 +188,11 @@ export const tags = sqliteTable(
   },
   () => [
     checkLength('name', MAX_TAG_NAME_LENGTH, 1),
-    checkCondition('name_without_separator', `instr(name, '${TAG_SEPARATOR}') = 0`),
+    // drizzle-kit truncates a CHECK expression at a literal semicolon.
+    checkCondition(
+      'name_without_separator',
+      `instr(name, char(${TAG_SEPARATOR.charCodeAt(0)})) = 0`,
+    ),
     checkCondition('emoji_not_empty', "emoji <> ''"),
   ],
 );

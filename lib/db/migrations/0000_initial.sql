@@ -120,7 +120,7 @@ CREATE TABLE `tags` (
 	`emoji` text NOT NULL,
 	`created_at` text NOT NULL,
 	CONSTRAINT "name_length" CHECK(length(name) between 1 and 24),
-	CONSTRAINT "name_without_separator" CHECK(instr(name, '),
+	CONSTRAINT "name_without_separator" CHECK(instr(name, char(59)) = 0),
 	CONSTRAINT "emoji_not_empty" CHECK(emoji <> '')
 );
 --> statement-breakpoint
