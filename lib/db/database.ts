@@ -1,23 +1,46 @@
 import pLimit from 'p-limit';
 
-import type { Database, IdGenerator, SqlConnection, SqlDriver } from '@/lib/ports';
+import type { Database, DatabaseState, FileLocation, SqlConnection } from '@/lib/ports';
 
+import type { StorageContext } from './context';
 import { checkpointWal, queryNumber } from './pragmas';
+import { replaceWithCopy, replaceWithEmptyJournal } from './replace';
 import { createRepository } from './repository';
 import { rethrowSqliteError } from './sqliteErrors';
 import { runInTransaction } from './transaction';
+import { runWithValidatedCopy } from './validatedCopy';
 
 export function createDatabase<Connection extends SqlConnection>(
-  driver: SqlDriver<Connection>,
+  context: StorageContext<Connection>,
   connection: Connection,
-  ids: IdGenerator,
 ): Database {
-  const repository = createRepository(connection, ids);
+  const repository = createRepository(connection, context.ids);
 
   // One connection has one transaction, so an unqueued statement would join another task's.
   const queue = pLimit(1);
   function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
     return queue(task).catch(rethrowSqliteError);
+  }
+
+  function readRevision(): Promise<number> {
+    return queryNumber(connection, 'select revision from settings');
+  }
+
+  async function readState(): Promise<DatabaseState> {
+    return {
+      entryCount: await queryNumber(connection, 'select count(*) from entries'),
+      revision: await readRevision(),
+    };
+  }
+
+  async function writeCopy(destination: FileLocation): Promise<void> {
+    await checkpointWal(connection);
+    await context.driver.writeCompactCopy(connection, destination);
+  }
+
+  async function restoreCopy(copy: Connection): Promise<void> {
+    const previousRevision = await readRevision();
+    await replaceWithCopy(context, { copy, destination: connection, previousRevision });
   }
 
   return {
@@ -32,17 +55,20 @@ export function createDatabase<Connection extends SqlConnection>(
         }),
       ),
 
-    getState: () =>
-      enqueueTask(async () => ({
-        entryCount: await queryNumber(connection, 'select count(*) from entries'),
-        revision: await queryNumber(connection, 'select revision from settings'),
-      })),
+    getState: () => enqueueTask(readState),
 
-    writeCopy: (destination) =>
-      enqueueTask(async () => {
-        await checkpointWal(connection);
-        await driver.writeCompactCopy(connection, destination);
-      }),
+    writeCopy: (destination) => enqueueTask(() => writeCopy(destination)),
+
+    writeSnapshot: (getDestination) =>
+      enqueueTask(async () => writeCopy(getDestination(await readState()))),
+
+    // Validation uses its own connection, so it runs outside the queue and blocks no read.
+    restoreFile: (source) =>
+      runWithValidatedCopy(context, source, (copy) => enqueueTask(() => restoreCopy(copy))).catch(
+        rethrowSqliteError,
+      ),
+
+    eraseContent: () => enqueueTask(() => replaceWithEmptyJournal(context, connection)),
 
     close: () => enqueueTask(() => connection.close()),
   };

@@ -9,6 +9,12 @@ export async function queryNumber(connection: SqlConnection, sql: string): Promi
   return Number(rows[0]?.[0] ?? 0);
 }
 
+/** Returns the first column of the first row, or an empty string with no rows. */
+export async function queryText(connection: SqlConnection, sql: string): Promise<string> {
+  const rows = await connection.executeQuery(sql);
+  return String(rows[0]?.[0] ?? '');
+}
+
 /** Writes to the file header, so call it only after the file is identified as a journal. */
 export async function configureConnection(connection: SqlConnection): Promise<void> {
   await connection.executeScript(`

@@ -8,6 +8,9 @@ const CODES_BY_MESSAGE: [message: string, code: JournalErrorCode][] = [
   ['file is not a database', 'notSqlite'],
   ['database disk image is malformed', 'corrupt'],
   ['malformed database schema', 'corrupt'],
+  ['unsupported file format', 'corrupt'],
+  // Raised by the driver's file operations.
+  ['ENOSPC', 'storageFull'],
 ];
 
 /** Rethrows `error` as a JournalError if its cause is one the user can act on. */

@@ -1,4 +1,7 @@
+import pLimit from 'p-limit';
+
 import { toDay } from '@/lib/kakeibo/calendar';
+import { JournalError } from '@/lib/kakeibo/errors';
 import type { DatabaseState, FileLocation, JournalServices } from '@/lib/ports';
 
 import { getToday, type Journal } from './journal';
@@ -16,6 +19,9 @@ export type Snapshot = DatabaseState & {
 
 const MAX_DAILY_SNAPSHOT_COUNT = 7;
 const MAX_OTHER_SNAPSHOT_COUNT = 3;
+
+/** Serializes the tasks that modify the snapshots directory, which span several database calls. */
+export const runWithSnapshotLock = pLimit(1);
 
 // The file name carries the metadata, so listing works when the journal itself does not open.
 function formatFileName(snapshot: Omit<Snapshot, 'location'>): string {
@@ -48,15 +54,26 @@ export async function listSnapshots({
     .sort((first, second) => second.sequenceNumber - first.sequenceNumber);
 }
 
+export function generateQuarantineLocation(services: JournalServices): FileLocation {
+  return { directory: 'quarantine', name: `${getToday(services)}-${services.ids.generateId()}.db` };
+}
+
 async function createSnapshot(journal: Journal, reason: SnapshotReason): Promise<void> {
+  const { revision, entryCount } = await journal.database.getState();
   const [latestSnapshot] = await listSnapshots(journal);
-  const name = formatFileName({
-    ...(await journal.database.getState()),
-    sequenceNumber: (latestSnapshot?.sequenceNumber ?? 0) + 1,
-    reason,
-    createdAt: journal.clock.getNow(),
-  });
-  await journal.database.writeCopy({ directory: 'snapshots', name });
+  const isJournalEmpty = revision === 0 && entryCount === 0;
+  // Failed operations do not prune, so each retry would otherwise add an identical file.
+  const isDuplicate =
+    latestSnapshot?.reason === reason &&
+    latestSnapshot.revision === revision &&
+    latestSnapshot.entryCount === entryCount;
+  if (isJournalEmpty || isDuplicate) return;
+
+  const sequenceNumber = (latestSnapshot?.sequenceNumber ?? 0) + 1;
+  await journal.database.writeSnapshot((state) => ({
+    directory: 'snapshots',
+    name: formatFileName({ ...state, sequenceNumber, reason, createdAt: journal.clock.getNow() }),
+  }));
 }
 
 async function pruneSnapshots(journal: Journal): Promise<void> {
@@ -68,26 +85,40 @@ async function pruneSnapshots(journal: Journal): Promise<void> {
   for (const { location } of expiredSnapshots) await journal.files.deleteFile(location);
 }
 
-/** Takes a snapshot, runs `operation`, and prunes old snapshots only if it succeeded. */
-export async function runWithSnapshot<Result>(
+/**
+ * Takes a snapshot, runs `operation`, and prunes old snapshots only if it succeeded. `operation`
+ * runs under the snapshot lock, so it must not take a snapshot itself.
+ */
+export function runWithSnapshot<Result>(
   journal: Journal,
   reason: Exclude<SnapshotReason, 'daily'>,
   operation: () => Promise<Result>,
 ): Promise<Result> {
-  await createSnapshot(journal, reason);
-  const result = await operation();
-  // `operation` is committed, so a pruning failure must not report it as failed. The next prune retries.
-  await pruneSnapshots(journal).catch(() => undefined);
-  return result;
+  return runWithSnapshotLock(async () => {
+    try {
+      await createSnapshot(journal, reason);
+    } catch (error) {
+      // SQLite cannot copy a journal with corrupt pages, and a restore is the way to repair one.
+      const isCorrupt = error instanceof JournalError && error.code === 'corrupt';
+      if (reason !== 'restore' || !isCorrupt) throw error;
+      await journal.storage.copyJournalFile(generateQuarantineLocation(journal));
+    }
+    const result = await operation();
+    // `operation` is committed, so a pruning failure must not reject. The next prune retries.
+    await pruneSnapshots(journal).catch(() => undefined);
+    return result;
+  });
 }
 
-export async function createDailySnapshotIfDue(journal: Journal): Promise<void> {
-  const { revision } = await journal.database.getState();
-  const latestDaily = (await listSnapshots(journal)).find(({ reason }) => reason === 'daily');
-  const hasChanged = revision !== (latestDaily?.revision ?? 0);
-  const isTakenToday = latestDaily && toDay(latestDaily.createdAt) === getToday(journal);
-  if (!hasChanged || isTakenToday) return;
+export function createDailySnapshotIfDue(journal: Journal): Promise<void> {
+  return runWithSnapshotLock(async () => {
+    const { revision } = await journal.database.getState();
+    const latestDaily = (await listSnapshots(journal)).find(({ reason }) => reason === 'daily');
+    const hasChanged = revision !== (latestDaily?.revision ?? 0);
+    const isTakenToday = latestDaily && toDay(latestDaily.createdAt) === getToday(journal);
+    if (!hasChanged || isTakenToday) return;
 
-  await createSnapshot(journal, 'daily');
-  await pruneSnapshots(journal);
+    await createSnapshot(journal, 'daily');
+    await pruneSnapshots(journal);
+  });
 }

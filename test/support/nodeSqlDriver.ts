@@ -72,7 +72,9 @@ export function createNodeSqlDriver(rootDirectory: string): SqlDriver<NodeConnec
     },
 
     async copyDatabase(source, destination) {
-      await source.handle.backup(destination.handle.name);
+      const { totalPages } = await source.handle.backup(destination.handle.name);
+      // On a locked destination better-sqlite3 resolves with nothing copied; expo-sqlite rejects.
+      if (totalPages === 0) throw new Error('database is locked');
     },
 
     copyJournalFile: async (destination) => fs.copyFileSync(journalPath, resolvePath(destination)),
