@@ -1,0 +1,37 @@
+import { ALL_DATES } from '@/lib/kakeibo/calendar';
+import { formatEntriesCsv } from '@/lib/kakeibo/csv/exportFormat';
+import type { FileLocation, JournalServices } from '@/lib/ports';
+
+import { getToday, type Journal } from './journal';
+
+const CSV_MIME_TYPE = 'text/csv';
+export const DATABASE_MIME_TYPE = 'application/vnd.sqlite3';
+
+export async function exportCsv(journal: Journal): Promise<void> {
+  const { settings, tags, entries } = await journal.database.runRead(async (repository) => ({
+    settings: await repository.getSettings(),
+    tags: await repository.listTags(),
+    entries: await repository.listEntries(ALL_DATES),
+  }));
+  const file: FileLocation = {
+    directory: 'exports',
+    name: `misoka-entries-${getToday(journal)}.csv`,
+  };
+  await journal.files.writeText(file, await formatEntriesCsv(entries, tags, settings));
+  await journal.sharer.shareFile(file, CSV_MIME_TYPE);
+}
+
+export async function exportDatabase(journal: Journal): Promise<void> {
+  const file: FileLocation = {
+    directory: 'exports',
+    name: `misoka-journal-${getToday(journal)}.db`,
+  };
+  await journal.database.writeCopy(file);
+  await journal.sharer.shareFile(file, DATABASE_MIME_TYPE);
+}
+
+/** Call at launch: the receiving app may still be reading a file when the share sheet closes. */
+export async function clearCachedFiles({ files }: Pick<JournalServices, 'files'>): Promise<void> {
+  await files.clearDirectory('exports');
+  await files.clearDirectory('imports');
+}

@@ -1,0 +1,19 @@
+const BATCH_SIZE = 2000;
+
+/** Yields to the event loop between batches, so touches and rendering are handled meanwhile. */
+export async function forEachBatch<Item>(
+  items: readonly Item[],
+  processBatch: (batch: Item[], startIndex: number) => void | Promise<void>,
+): Promise<void> {
+  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
+    if (startIndex > 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    await processBatch(items.slice(startIndex, startIndex + BATCH_SIZE), startIndex);
+  }
+}
+
+export function forEachInBatches<Item>(
+  items: readonly Item[],
+  processItem: (item: Item) => void,
+): Promise<void> {
+  return forEachBatch(items, (batch) => batch.forEach(processItem));
+}
