@@ -1,0 +1,106 @@
+import { normalizeAmountText, parseUnsignedAmount } from '../amountParser';
+import { CURRENCY_CODES, getCurrency, type CurrencyCode } from '../currencies';
+import type { Denomination } from '../money';
+
+export const DECIMAL_SEPARATORS = ['.', ','] as const;
+export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
+
+export type AmountCell = {
+  text: string;
+  /** Digits and separators only. */
+  numberText: string;
+  isNegative: boolean;
+  /** The symbol or code beside the number; empty if there is none. */
+  currencyLabel: string;
+};
+
+export type MagnitudeIssue = 'invalidAmount' | 'tooManyDecimals' | 'amountTooLarge';
+
+const PLAIN_NUMBER = /^-?\d+(?:[.,]\d+)?$/;
+// A dot after a letter belongs to the symbol ("Fr.5"), not to the number (".5").
+const AMOUNT_PARTS = /^((?:[a-z]\.|[^\d.,])*)([.,]?\d(?:[\d., ']*\d)?)(\D*)$/i;
+const SIGN_MARKS = /[-+()▲△]|\b[CD]R\b/gi;
+const NEGATIVE_SIGNS = ['-', '()', '▲', '△', 'DR'];
+const POSITIVE_SIGNS = ['', '+', 'CR'];
+const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+function normalizeLabel(label: string): string {
+  return normalizeAmountText(label).replace(/[.' ]/g, '').toUpperCase();
+}
+
+function listCurrencyLabels(code: CurrencyCode): string[] {
+  const { symbol, localSymbol = symbol } = getCurrency(code);
+  const country = code.slice(0, 2);
+  return [code, symbol, localSymbol, country + symbol, symbol + country].map(normalizeLabel);
+}
+
+const LABELS_BY_CURRENCY = new Map(CURRENCY_CODES.map((code) => [code, listCurrencyLabels(code)]));
+const CURRENCY_LABELS = new Set([...LABELS_BY_CURRENCY.values()].flat());
+
+export function isCurrencyLabel(label: string): boolean {
+  return CURRENCY_LABELS.has(normalizeLabel(label)) || /^\p{Sc}$/u.test(label);
+}
+
+export function isOtherCurrency(label: string, currencyCode: CurrencyCode): boolean {
+  if (label === '' || label === currencyCode) return false;
+  return !LABELS_BY_CURRENCY.get(currencyCode)?.includes(normalizeLabel(label));
+}
+
+/** Separates sign, currency and number. Returns null when `text` holds anything else. */
+export function splitAmountCell(text: string): AmountCell | null {
+  if (PLAIN_NUMBER.test(text)) {
+    const isNegative = text.startsWith('-');
+    return { text, numberText: isNegative ? text.slice(1) : text, isNegative, currencyLabel: '' };
+  }
+
+  const match = AMOUNT_PARTS.exec(normalizeAmountText(text));
+  if (!match) return null;
+  const [, prefix = '', numberText = '', suffix = ''] = match;
+  const affixes = `${prefix} ${suffix}`;
+  const sign = (affixes.match(SIGN_MARKS) ?? []).join('').toUpperCase();
+  const isNegative = NEGATIVE_SIGNS.includes(sign);
+  if (!isNegative && !POSITIVE_SIGNS.includes(sign)) return null;
+
+  const currencyLabel = normalizeLabel(affixes.replace(SIGN_MARKS, ''));
+  if (currencyLabel !== '' && !isCurrencyLabel(currencyLabel)) return null;
+  return { text, numberText, isNegative, currencyLabel };
+}
+
+/** Whether the only separator could be decimal or grouping, as in "1.500". */
+export function isAmbiguousNumber(numberText: string): boolean {
+  return AMBIGUOUS_NUMBER.test(numberText);
+}
+
+function getOtherSeparator(separator: DecimalSeparator): DecimalSeparator {
+  return separator === '.' ? ',' : '.';
+}
+
+/** Returns the decimal separator that `numberText` proves on its own, if any. */
+export function findDecimalSeparator(numberText: string): DecimalSeparator | null {
+  const lastIndex = Math.max(numberText.lastIndexOf('.'), numberText.lastIndexOf(','));
+  if (lastIndex === -1 || isAmbiguousNumber(numberText)) return null;
+  const lastSeparator = numberText[lastIndex] === '.' ? '.' : ',';
+  const isRepeated = numberText.indexOf(lastSeparator) !== lastIndex;
+  return isRepeated ? getOtherSeparator(lastSeparator) : lastSeparator;
+}
+
+/** Returns minor units. `columnSeparator` applies only where `numberText` is ambiguous. */
+export function parseMagnitude(
+  numberText: string,
+  columnSeparator: DecimalSeparator,
+  denomination: Denomination,
+): number | MagnitudeIssue {
+  const separator = findDecimalSeparator(numberText) ?? columnSeparator;
+  const [integerPart, paddedFraction = '', ...extraParts] = numberText.split(separator);
+  if (extraParts.length > 0 || /\D/.test(paddedFraction)) return 'invalidAmount';
+  const fractionPart = paddedFraction.replace(/0+$/, '');
+  if (fractionPart.length > denomination.storedDecimals) return 'tooManyDecimals';
+
+  // The explicit separator forces any other mark to be read as grouping.
+  const result = parseUnsignedAmount(`${integerPart || '0'}${separator}${fractionPart}`, {
+    denomination,
+    groupingSeparator: getOtherSeparator(separator),
+  });
+  if (result.ok) return result.amountMinor;
+  return result.issue === 'tooLarge' ? 'amountTooLarge' : 'invalidAmount';
+}

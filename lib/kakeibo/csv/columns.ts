@@ -1,0 +1,174 @@
+import { isCurrencyLabel, splitAmountCell } from './amounts';
+import { isDateCell } from './dates';
+import {
+  containsTerm,
+  findCategoryByName,
+  findEntryType,
+  foldLabel,
+  HEADER_TERMS,
+} from './vocabulary';
+
+export const COLUMN_ROLES = [
+  'date',
+  'amount',
+  'outflow',
+  'inflow',
+  'type',
+  'category',
+  'currency',
+  'tags',
+  'note',
+  'ignore',
+] as const;
+export type ColumnRole = (typeof COLUMN_ROLES)[number];
+
+/** The role of each column, by index. Only `note` and `ignore` may occur more than once. */
+export type ColumnMapping = readonly ColumnRole[];
+
+export type CsvColumn = {
+  /** Empty in a file with no header. */
+  header: string;
+  /** The non-empty values of the first rows. */
+  samples: string[];
+};
+
+type DataRole = Exclude<ColumnRole, 'ignore'>;
+type ColumnProposal = CsvColumn & { label: string; role: ColumnRole };
+
+const DATA_ROLES = COLUMN_ROLES.filter((role) => role !== 'ignore');
+/** Expense, income and transfer. */
+const MAX_TYPE_VALUE_COUNT = 3;
+
+export function isAmountCell(text: string): boolean {
+  return splitAmountCell(text) !== null && !isDateCell(text);
+}
+
+/** Counts the distinct roles that `cells` name, to tell a header from a title. */
+export function countHeaderRoles(cells: readonly string[]): number {
+  const labels = cells.map(foldLabel);
+  return DATA_ROLES.filter((role) => labels.some((label) => HEADER_TERMS[role].includes(label)))
+    .length;
+}
+
+function listConflictingRoles(role: ColumnRole): ColumnRole[] {
+  if (role === 'note') return [];
+  if (role === 'amount') return ['amount', 'outflow', 'inflow'];
+  return role === 'outflow' || role === 'inflow' ? [role, 'amount'] : [role];
+}
+
+/** Gives `role` to one column, and sets any column with a conflicting role to `ignore`. */
+export function assignColumnRole(
+  mapping: ColumnMapping,
+  columnIndex: number,
+  role: ColumnRole,
+): ColumnMapping {
+  const conflictingRoles = listConflictingRoles(role);
+  return mapping.map((currentRole, index) => {
+    if (index === columnIndex) return role;
+    return conflictingRoles.includes(currentRole) ? 'ignore' : currentRole;
+  });
+}
+
+export function listMissingRoles(mapping: ColumnMapping): ('date' | 'amount')[] {
+  return (['date', 'amount'] as const).filter(
+    (requiredRole) => !listConflictingRoles(requiredRole).some((role) => mapping.includes(role)),
+  );
+}
+
+function matchesMostSamples({ samples }: CsvColumn, predicate: (text: string) => unknown): boolean {
+  return samples.length > 0 && samples.filter(predicate).length >= samples.length / 2;
+}
+
+/** Rejects a misleading header: "Valuta" can be a value date, and "income" a boolean. */
+function canHaveRole({ samples }: CsvColumn, role: DataRole): boolean {
+  if (samples.length === 0) return role !== 'date';
+  switch (role) {
+    case 'date':
+      return samples.some(isDateCell);
+    case 'amount':
+    case 'outflow':
+    case 'inflow':
+      return samples.some(isAmountCell);
+    case 'currency':
+      return samples.some((text) => !/\d/.test(text));
+    default:
+      return true;
+  }
+}
+
+function assignByHeader(
+  columns: ColumnProposal[],
+  matchesTerm: (label: string, term: string) => boolean,
+): void {
+  for (const role of DATA_ROLES) {
+    if (columns.some((column) => column.role === role)) continue;
+    const matches = HEADER_TERMS[role]
+      .flatMap((term) => columns.filter((column) => matchesTerm(column.label, term)))
+      .filter((column) => column.role === 'ignore' && canHaveRole(column, role));
+    for (const column of role === 'note' ? matches : matches.slice(0, 1)) column.role = role;
+  }
+}
+
+function assignByContent(columns: ColumnProposal[]): void {
+  const hasRole = (role: ColumnRole) => columns.some((column) => column.role === role);
+  const hasKnownHeader = DATA_ROLES.filter(hasRole).length >= 2;
+  function assignFirstMatch(role: DataRole, predicate: (text: string) => unknown): void {
+    if (hasRole(role)) return;
+    const match = columns.find(
+      (column) => column.role === 'ignore' && matchesMostSamples(column, predicate),
+    );
+    if (match) match.role = role;
+  }
+
+  assignFirstMatch('date', isDateCell);
+  if (!hasRole('outflow') && !hasRole('inflow')) {
+    // A sign, symbol or separator tells an amount from a row or account number.
+    assignFirstMatch('amount', (text) => /\D/.test(text) && isAmountCell(text));
+    assignFirstMatch('amount', isAmountCell);
+  }
+  assignFirstMatch('type', findEntryType);
+  if (hasKnownHeader) return;
+
+  assignFirstMatch('currency', isCurrencyLabel);
+  const textColumns = columns.filter(
+    (column) =>
+      column.role === 'ignore' && matchesMostSamples(column, (text) => /\p{L}/u.test(text)),
+  );
+  // A sole text column is the note, even where its words resemble categories.
+  if (textColumns.length > 1) assignFirstMatch('category', findCategoryByName);
+  for (const column of textColumns) if (column.role === 'ignore') column.role = 'note';
+}
+
+function clearRedundantRoles(columns: ColumnProposal[]): void {
+  const [amount, outflow, inflow, type] = ['amount', 'outflow', 'inflow', 'type'].map((role) =>
+    columns.find((column) => column.role === role),
+  );
+  const singleFlow = outflow ?? inflow;
+  if (amount && outflow && inflow) amount.role = 'ignore';
+  else if (amount && singleFlow) singleFlow.role = 'ignore';
+
+  // Unknown type values matter only where nothing else tells expenses from income.
+  if (type && !type.samples.some(findEntryType)) {
+    const isUnsigned =
+      amount?.role === 'amount' &&
+      !amount.samples.some((text) => splitAmountCell(text)?.isNegative);
+    if (!isUnsigned || new Set(type.samples).size > MAX_TYPE_VALUE_COUNT) type.role = 'ignore';
+  }
+}
+
+export function proposeMapping(csvColumns: readonly CsvColumn[]): ColumnMapping {
+  const columns = csvColumns.map((column): ColumnProposal => ({
+    ...column,
+    label: foldLabel(column.header),
+    role: 'ignore',
+  }));
+  assignByHeader(columns, (label, term) => label === term);
+  // Short terms such as "in" occur in unrelated headers ("Balance in EUR").
+  assignByHeader(
+    columns,
+    (label, term) => label.startsWith(`${term} `) || (term.length > 3 && containsTerm(label, term)),
+  );
+  assignByContent(columns);
+  clearRedundantRoles(columns);
+  return columns.map((column) => column.role);
+}
