@@ -1,17 +1,34 @@
-import { ALL_DATES } from '@/lib/kakeibo/calendar';
+import { ALL_DATES, type DateRange } from '@/lib/kakeibo/calendar';
+import { BATCH_SIZE, yieldToEventLoop } from '@/lib/kakeibo/csv/batches';
 import { formatEntriesCsv } from '@/lib/kakeibo/csv/exportFormat';
-import type { FileLocation, JournalServices } from '@/lib/ports';
+import type { Entry } from '@/lib/kakeibo/entry';
+import type { FileLocation, JournalServices, Repository } from '@/lib/ports';
 
 import { getToday, type Journal } from './journal';
 
 const CSV_MIME_TYPE = 'text/csv';
 export const DATABASE_MIME_TYPE = 'application/vnd.sqlite3';
 
+/** Lists entries oldest first. Reads by page, because mapping every row at once blocks the UI. */
+export async function listEntriesInBatches(
+  repository: Repository,
+  range: DateRange,
+): Promise<Entry[]> {
+  let page = await repository.searchEntries(range, BATCH_SIZE);
+  const entries = [...page];
+  while (page.length === BATCH_SIZE) {
+    await yieldToEventLoop();
+    page = await repository.searchEntries({ from: range.from }, BATCH_SIZE, page.at(-1));
+    entries.push(...page);
+  }
+  return entries.reverse();
+}
+
 export async function exportCsv(journal: Journal): Promise<void> {
   const { settings, tags, entries } = await journal.database.runRead(async (repository) => ({
     settings: await repository.getSettings(),
     tags: await repository.listTags(),
-    entries: await repository.listEntries(ALL_DATES),
+    entries: await listEntriesInBatches(repository, ALL_DATES),
   }));
   const file: FileLocation = {
     directory: 'exports',

@@ -12,6 +12,7 @@ import {
 } from '@/lib/kakeibo/csv/table';
 import type { ParsedFile } from '@/lib/kakeibo/csv/values';
 
+import { listEntriesInBatches } from './export';
 import { getToday, type Journal } from './journal';
 import { getSettings } from './settings';
 
@@ -63,7 +64,7 @@ export async function previewImport(
 ): Promise<ImportPreview> {
   const range = getFileDateRange(file);
   const contents = await journal.database.runRead(async (repository) => ({
-    entries: await repository.listEntries(range),
+    entries: await listEntriesInBatches(repository, range),
     plans: await repository.listPlans(getMonthOf(range.from), getMonthOf(range.to)),
     storedDecimals: (await repository.getSettings()).storedDecimals,
     entryCount: (await repository.sumEntries({})).entryCount,

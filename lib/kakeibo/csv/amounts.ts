@@ -17,6 +17,7 @@ export type AmountCell = {
 export type MagnitudeIssue = 'invalidAmount' | 'tooManyDecimals' | 'amountTooLarge';
 
 const PLAIN_NUMBER = /^-?\d+(?:[.,]\d+)?$/;
+const SCIENTIFIC_NUMBER = /^(-?)(\d)[.,](\d+)e([+-]?\d{1,2})$/i;
 // A dot after a letter belongs to the symbol ("Fr.5"), not to the number (".5").
 const AMOUNT_PARTS = /^((?:[a-z]\.|[^\d.,])*)([.,]?\d(?:[\d., ']*\d)?)(\D*)$/i;
 const SIGN_MARKS = /[-+()▲△]|\b[CD]R\b/gi;
@@ -46,6 +47,20 @@ export function isOtherCurrency(label: string, currencyCode: CurrencyCode): bool
   return !LABELS_BY_CURRENCY.get(currencyCode)?.includes(normalizeLabel(label));
 }
 
+/** Expands "1.25E7", as exporters print large floats, by moving the separator between digits. */
+function splitScientificCell(text: string): AmountCell | null {
+  const match = SCIENTIFIC_NUMBER.exec(text);
+  if (!match) return null;
+  const [, sign, integerDigit, fractionDigits, exponentText] = match;
+  const exponent = Number(exponentText);
+  const digits = `${'0'.repeat(Math.max(0, -exponent))}${integerDigit}${fractionDigits}`;
+  const integerLength = 1 + Math.max(0, exponent);
+  const integerPart = digits.slice(0, integerLength).padEnd(integerLength, '0');
+  // Four decimals cannot be mistaken for a group of thousands.
+  const numberText = `${integerPart}.${digits.slice(integerLength).padEnd(4, '0')}`;
+  return { text, numberText, isNegative: sign === '-', currencyLabel: '' };
+}
+
 /** Separates sign, currency and number. Returns null when `text` holds anything else. */
 export function splitAmountCell(text: string): AmountCell | null {
   if (PLAIN_NUMBER.test(text)) {
@@ -54,7 +69,7 @@ export function splitAmountCell(text: string): AmountCell | null {
   }
 
   const match = AMOUNT_PARTS.exec(normalizeAmountText(text));
-  if (!match) return null;
+  if (!match) return splitScientificCell(text);
   const [, prefix = '', numberText = '', suffix = ''] = match;
   const affixes = `${prefix} ${suffix}`;
   const sign = (affixes.match(SIGN_MARKS) ?? []).join('').toUpperCase();

@@ -1,4 +1,8 @@
-const BATCH_SIZE = 2000;
+export const BATCH_SIZE = 2000;
+
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
 
 /** Yields to the event loop between batches, so touches and rendering are handled meanwhile. */
 export async function forEachBatch<Item>(
@@ -6,7 +10,7 @@ export async function forEachBatch<Item>(
   processBatch: (batch: Item[], startIndex: number) => void | Promise<void>,
 ): Promise<void> {
   for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
-    if (startIndex > 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    if (startIndex > 0) await yieldToEventLoop();
     await processBatch(items.slice(startIndex, startIndex + BATCH_SIZE), startIndex);
   }
 }

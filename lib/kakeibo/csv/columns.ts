@@ -43,6 +43,11 @@ export function isAmountCell(text: string): boolean {
   return splitAmountCell(text) !== null && !isDateCell(text);
 }
 
+export function isDateHeader(text: string): boolean {
+  const label = foldLabel(text);
+  return HEADER_TERMS.date.some((term) => containsTerm(label, term));
+}
+
 /** Counts the distinct roles that `cells` name, to tell a header from a title. */
 export function countHeaderRoles(cells: readonly string[]): number {
   const labels = cells.map(foldLabel);
@@ -80,7 +85,8 @@ function matchesMostSamples({ samples }: CsvColumn, predicate: (text: string) =>
 }
 
 /** Rejects a misleading header: "Valuta" can be a value date, and "income" a boolean. */
-function canHaveRole({ samples }: CsvColumn, role: DataRole): boolean {
+function canHaveRole(column: CsvColumn, role: DataRole): boolean {
+  const { samples } = column;
   if (samples.length === 0) return role !== 'date';
   switch (role) {
     case 'date':
@@ -89,6 +95,11 @@ function canHaveRole({ samples }: CsvColumn, role: DataRole): boolean {
     case 'outflow':
     case 'inflow':
       return samples.some(isAmountCell);
+    case 'type':
+      return !matchesMostSamples(
+        column,
+        (text) => findCategoryByName(text) && !findEntryType(text),
+      );
     case 'currency':
       return samples.some((text) => !/\d/.test(text));
     default:
@@ -106,6 +117,14 @@ function assignByHeader(
       .flatMap((term) => columns.filter((column) => matchesTerm(column.label, term)))
       .filter((column) => column.role === 'ignore' && canHaveRole(column, role));
     for (const column of role === 'note' ? matches : matches.slice(0, 1)) column.role = role;
+  }
+}
+
+/** An unreadable "Amount" column keeps its role, so that "Balance" does not silently replace it. */
+function assignUnreadableColumns(columns: ColumnProposal[]): void {
+  for (const role of listMissingRoles(columns.map((column) => column.role))) {
+    const match = columns.find(({ label }) => HEADER_TERMS[role].includes(label));
+    if (match) match.role = role;
   }
 }
 
@@ -127,7 +146,10 @@ function assignByContent(columns: ColumnProposal[]): void {
     assignFirstMatch('amount', isAmountCell);
   }
   assignFirstMatch('type', findEntryType);
-  if (hasKnownHeader) return;
+  if (hasKnownHeader) {
+    assignFirstMatch('category', findCategoryByName);
+    return;
+  }
 
   assignFirstMatch('currency', isCurrencyLabel);
   const textColumns = columns.filter(
@@ -168,6 +190,7 @@ export function proposeMapping(csvColumns: readonly CsvColumn[]): ColumnMapping 
     columns,
     (label, term) => label.startsWith(`${term} `) || (term.length > 3 && containsTerm(label, term)),
   );
+  assignUnreadableColumns(columns);
   assignByContent(columns);
   clearRedundantRoles(columns);
   return columns.map((column) => column.role);

@@ -16,6 +16,7 @@ import type { CsvTable } from './table';
 
 export type RowProblemCode =
   | MagnitudeIssue
+  | 'aboveHeader'
   | 'extraFields'
   | 'missingDate'
   | 'invalidDate'
@@ -131,7 +132,11 @@ export async function readRecords(
   }
 
   const records: CsvRecord[] = [];
-  const problems: RowProblem[] = [];
+  const problems = table.rowsAboveHeader.map(({ line, cells }): RowProblem => ({
+    code: 'aboveHeader',
+    line,
+    text: cells.join(', '),
+  }));
   await forEachInBatches(table.rows, (row) => {
     const result = readRecord(row);
     if ('code' in result) problems.push(result);

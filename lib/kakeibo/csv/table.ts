@@ -1,6 +1,7 @@
 import {
   countHeaderRoles,
   isAmountCell,
+  isDateHeader,
   proposeMapping,
   type ColumnMapping,
   type CsvColumn,
@@ -15,6 +16,8 @@ export type CsvTable = {
   columns: CsvColumn[];
   /** The non-empty rows below the header. */
   rows: CsvRow[];
+  /** Rows above the header that hold a date and an amount, so may be more than a title. */
+  rowsAboveHeader: CsvRow[];
   /** The usual cell count of a row. Exceeds the column count where rows end with a delimiter. */
   rowWidth: number;
   proposedMapping: ColumnMapping;
@@ -79,11 +82,17 @@ function findHeader(rows: CsvRow[]): CsvRow | undefined {
     ({ cells }) => !cells.some((cell) => isDateCell(cell) || isAmountCell(cell)),
   );
 
-  const knownHeader = findHighestScoring(textRows, ({ cells }) => countHeaderRoles(cells));
+  const firstDataLine = dataRows.find(({ cells }) => cells.length >= width)?.line ?? Infinity;
+
+  // A summary below the data ("Income, Expenses, Total") has header words but no date column.
+  const possibleHeaders = textRows.filter(
+    ({ line, cells }) => line < firstDataLine || cells.some(isDateHeader),
+  );
+  const knownHeader = findHighestScoring(possibleHeaders, ({ cells }) => countHeaderRoles(cells));
   if (knownHeader && countHeaderRoles(knownHeader.cells) >= 2) return knownHeader;
+  if (dataRows.length === 0) return undefined;
 
   // In an unknown language, the header is the last full row of text above the data.
-  const firstDataLine = dataRows.find(({ cells }) => cells.length >= width)?.line ?? 0;
   return textRows.findLast(
     ({ line, cells }) =>
       line < firstDataLine &&
@@ -99,7 +108,9 @@ function isExportHeader(cells: string[]): boolean {
   );
 }
 
-function buildTable(header: CsvRow | undefined, rows: CsvRow[]): CsvTable {
+function buildTable(header: CsvRow | undefined, allRows: CsvRow[]): CsvTable {
+  const firstRowIndex = header ? allRows.indexOf(header) + 1 : 0;
+  const rows = allRows.slice(firstRowIndex);
   const firstRows = rows.slice(0, SAMPLE_ROW_COUNT);
   const usualWidth = getUsualWidth(firstRows.filter(({ cells }) => isDataRow(cells)));
   const columns = Array.from({ length: header?.cells.length ?? usualWidth }, (_, index) => ({
@@ -109,6 +120,7 @@ function buildTable(header: CsvRow | undefined, rows: CsvRow[]): CsvTable {
   return {
     columns,
     rows,
+    rowsAboveHeader: allRows.slice(0, firstRowIndex).filter(({ cells }) => isDataRow(cells)),
     rowWidth: Math.max(usualWidth, columns.length),
     proposedMapping: proposeMapping(columns),
     isOwnExport: header !== undefined && isExportHeader(header.cells),
@@ -126,10 +138,10 @@ export async function readCsvTable(bytes: Uint8Array): Promise<TableResult> {
 
   const firstRows = result.rows.slice(0, HEADER_SEARCH_ROW_COUNT);
   const header = findHeader(firstRows);
-  const rows = header ? result.rows.slice(firstRows.indexOf(header) + 1) : result.rows;
-  if (rows.length === 0) return { ok: false, problem: { code: 'noRows' } };
+  const table = buildTable(header, result.rows);
+  if (table.rows.length === 0) return { ok: false, problem: { code: 'noRows' } };
   if (!header && !firstRows.some(({ cells }) => isDataRow(cells))) {
     return { ok: false, problem: { code: 'notTable' } };
   }
-  return { ok: true, table: buildTable(header, rows) };
+  return { ok: true, table };
 }

@@ -1,0 +1,49 @@
+import { parseMagnitude, splitAmountCell } from './amounts';
+
+const EUR = { currencyCode: 'EUR', storedDecimals: 2 };
+const JPY = { currencyCode: 'JPY', storedDecimals: 0 };
+
+describe('splitAmountCell', () => {
+  test.each(['-5', '−5', '5-', '(5)', '-€5', '€-5', '(5 EUR)', '▲5', '5 DR'])(
+    'reads %s as negative',
+    (text) => {
+      expect(splitAmountCell(text)).toMatchObject({ numberText: '5', isNegative: true });
+    },
+  );
+
+  test.each(['5', '+5', '5 €', 'Fr.5', '５円', '5 CR'])('reads %s as positive', (text) => {
+    expect(splitAmountCell(text)).toMatchObject({ numberText: '5', isNegative: false });
+  });
+
+  test.each(['12abc', '1e9', '--5', '(5', '5-3', '5%', '5k'])('rejects %s', (text) => {
+    expect(splitAmountCell(text)).toBeNull();
+  });
+});
+
+describe('parseMagnitude', () => {
+  test.each([
+    ['1.234,56', '.', 123456],
+    ["1'234.56", ',', 123456],
+    ['1,23,456', '.', 12345600],
+    ['9.50000000', '.', 950],
+    ['1.500', '.', 150],
+    ['1.500', ',', 150000],
+    ['1.234', '.', 'tooManyDecimals'],
+    ['12..50', '.', 'invalidAmount'],
+    ['12 50', '.', 'invalidAmount'],
+  ])('reads %s in a column with decimal separator "%s" as %s', (text, separator, expected) => {
+    expect(parseMagnitude(text, separator, EUR)).toBe(expected);
+  });
+
+  test.each([
+    ['1.25E6', 125_000_000],
+    ['4.550000e+01', 4550],
+    ['5.0E-2', 5],
+  ])('reads the scientific notation %s as %s', (text, expected) => {
+    expect(parseMagnitude(splitAmountCell(text).numberText, ',', EUR)).toBe(expected);
+  });
+
+  test('does not read a fraction as grouping in a currency with no decimals', () => {
+    expect(parseMagnitude('1.234', '.', JPY)).toBe('tooManyDecimals');
+  });
+});
