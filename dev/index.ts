@@ -35,6 +35,10 @@ async function preloadJournal(): Promise<void> {
   if (journalName === 'fixture') await preloadFixture(driver);
 }
 
+// Contending for this lock evicts the previous page from the back/forward cache. In a private
+// window, its SQLite worker would otherwise keep the database files open.
+void navigator.locks.request('misoka.page', () => new Promise(() => undefined));
+
 // The app starts after a failure too, so a journal that does not open gets its error screen.
 void preloadJournal()
   .catch(console.error)
