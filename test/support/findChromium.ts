@@ -5,14 +5,15 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns CHROMIUM_PATH if it is set, otherwise the first Chromium executable on PATH. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) {
-    if (fs.existsSync(CHROMIUM_PATH)) return CHROMIUM_PATH;
-    throw new Error(`CHROMIUM_PATH is "${CHROMIUM_PATH}", which does not exist.`);
+  const configuredPath = process.env.CHROMIUM_PATH;
+  if (configuredPath) {
+    if (fs.existsSync(configuredPath)) return configuredPath;
+    throw new Error(`CHROMIUM_PATH is "${configuredPath}", which does not exist.`);
   }
 
+  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
-    PATH.split(path.delimiter).map((directory: string) => path.join(directory, name)),
+    directories.map((directory) => path.join(directory, name)),
   ).find((candidate) => fs.existsSync(candidate));
   if (executablePath) return executablePath;
   throw new Error(
