@@ -1,6 +1,7 @@
 // Use cases for a journal that `openJournal` rejected. The journal file must be closed.
 import type { FileLocation, JournalServices } from '@/lib/ports';
 
+import { DATABASE_MIME_TYPE } from './export';
 import { getToday } from './journal';
 import { discardRestorePreview, readRestoreSource, type RestorePreview } from './restore';
 import { generateQuarantineLocation, listSnapshots } from './snapshots';
@@ -33,5 +34,5 @@ export async function shareDamagedJournal(services: JournalServices): Promise<vo
     name: `misoka-damaged-${getToday(services)}.db`,
   };
   await services.storage.copyJournalFile(location);
-  await services.sharer.shareFile(location, 'application/octet-stream');
+  await services.sharer.shareFile(location, DATABASE_MIME_TYPE);
 }

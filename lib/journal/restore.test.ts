@@ -21,6 +21,7 @@ import { createTestServices, openTestJournal } from '@/test/support/testJournal'
 
 import { changeCurrency } from './currency';
 import { getEntry, saveEntry } from './entries';
+import { exportDatabase } from './export';
 import { openJournal } from './open';
 import { discardRestorePreview, pickRestoreFile, previewSnapshot, restoreJournal } from './restore';
 import { getSettings } from './settings';
@@ -90,7 +91,8 @@ describe('restoreJournal', () => {
         await changeCurrency(original, finalCurrencyCode);
         const { journal: restored } = await openJournal(createTestServices());
 
-        await restoreDatabaseFile(restored, await writeJournalCopy(original));
+        await exportDatabase(original);
+        await restoreDatabaseFile(restored, original.sharer.sharedFiles[0].path);
 
         expect(dumpJournal(restored)).toEqual(dumpJournal(original));
       },
