@@ -7,7 +7,8 @@ import type { FileLocation, JournalServices, Repository } from '@/lib/ports';
 import { getToday, type Journal } from './journal';
 
 const CSV_MIME_TYPE = 'text/csv';
-export const DATABASE_MIME_TYPE = 'application/vnd.sqlite3';
+// Android's share sheet lists only the apps that accept the type, and few declare SQLite's.
+export const DATABASE_MIME_TYPE = 'application/octet-stream';
 
 /** Lists entries oldest first. Reads by page, because mapping every row at once blocks the UI. */
 export async function listEntriesInBatches(

@@ -12,6 +12,7 @@ import { commitChange, getTimestamp, type Journal } from './journal';
 import { ensureMonthsOpen, type ReopenOption } from './monthStatus';
 
 export type PlanningContext = {
+  month: Month;
   plan: MonthPlan | null;
   /** The latest finished plan before this month, which the wizard offers to copy. */
   previousPlan: MonthPlan | null;
@@ -26,6 +27,7 @@ async function readPlanningContext(repository: Repository, month: Month): Promis
   const previousPlan = await repository.getPreviousPlan(month);
   const previousReflection = previousPlan && (await repository.getReflection(previousPlan.id));
   return {
+    month,
     plan,
     previousPlan,
     previousResolution: previousReflection?.changeNext ?? '',

@@ -6,6 +6,7 @@ import {
   type CategoryFigures,
   type MonthFigures,
 } from '@/lib/kakeibo/figures';
+import { getRecordedSaving, type Saving } from '@/lib/kakeibo/monthRecord';
 import { canReflectOn, isPlanFinished, type MonthPlan } from '@/lib/kakeibo/plan';
 import { validateAnswers, type Reflection, type ReflectionAnswers } from '@/lib/kakeibo/reflection';
 import type { Repository } from '@/lib/ports';
@@ -17,6 +18,7 @@ export type MonthReview = {
   figures: MonthFigures;
   categories: CategoryFigures[];
   reflection: Reflection | null;
+  saving: Saving;
   /** The computed and the stored saving, which stay valid even above the cap on new amounts. */
   existingAmountsMinor: number[];
 };
@@ -33,6 +35,7 @@ async function readMonthReview(repository: Repository, month: Month): Promise<Mo
     figures,
     categories: calculateCategoryFigures(totals, plan.limits),
     reflection,
+    saving: getRecordedSaving(plan, totals, reflection),
     existingAmountsMinor: [figures.savedMinor, reflection?.actualSavedMinor ?? 0],
   };
 }
@@ -52,17 +55,22 @@ async function writeReflection(
   const review = await readMonthReview(repository, write.month);
   if (!review) throw new JournalError('notFound', `Month ${write.month} has no finished plan`);
 
-  const { plan, reflection, existingAmountsMinor } = review;
+  const { plan, figures, reflection, existingAmountsMinor } = review;
   const today = getToday(journal);
   assertInput(
     canReflectOn(plan, today),
     `Month ${plan.month} with status "${plan.status}" cannot be reflected on as of ${today}`,
   );
   const denomination = await repository.getSettings();
+  const answers = validateAnswers(write.answers, { denomination, existingAmountsMinor });
+  const completedAt = write.completedAt ?? reflection?.completedAt ?? null;
+  // Until the month is closed only a correction is stored, so the computed saving stays current.
+  const isUncorrected = !completedAt && answers.actualSavedMinor === figures.savedMinor;
   await repository.saveReflection({
-    ...validateAnswers(write.answers, { denomination, existingAmountsMinor }),
+    ...answers,
+    actualSavedMinor: isUncorrected ? null : answers.actualSavedMinor,
     monthId: plan.id,
-    completedAt: write.completedAt ?? reflection?.completedAt ?? null,
+    completedAt,
   });
 }
 
@@ -91,22 +99,18 @@ export function finishReflection(
   });
 }
 
-export type ReflectionFollowUp = { action: 'reflect' | 'plan'; month: Month };
-
-/** Returns what comes after closing `month`: an overdue reflection, else the next plan to make. */
-export function getReflectionFollowUp(
-  journal: Journal,
-  month: Month,
-): Promise<ReflectionFollowUp | null> {
+/**
+ * Returns the month to plan after closing `closedMonth`. Returns null if it is already planned, or
+ * if another reflection is due, because the plan should start from the latest resolution.
+ */
+export function getNextMonthToPlan(journal: Journal, closedMonth: Month): Promise<Month | null> {
   return journal.database.runRead(async (repository) => {
     const currentMonth = getMonthOf(getToday(journal));
-    const [oldestActiveMonth] = await repository.listMonthsByStatus('active');
-    if (oldestActiveMonth && oldestActiveMonth < currentMonth) {
-      return { action: 'reflect', month: oldestActiveMonth };
-    }
+    const activeMonths = await repository.listMonthsByStatus('active');
+    if (activeMonths.some((month) => closedMonth < month && month < currentMonth)) return null;
 
-    const monthToPlan = month < currentMonth ? currentMonth : shiftMonth(month, 1);
-    const status = await repository.getMonthStatus(monthToPlan);
-    return status === null || status === 'draft' ? { action: 'plan', month: monthToPlan } : null;
+    const nextMonth = closedMonth < currentMonth ? currentMonth : shiftMonth(closedMonth, 1);
+    const plan = await repository.getPlan(nextMonth);
+    return plan && isPlanFinished(plan) ? null : nextMonth;
   });
 }

@@ -1,3 +1,5 @@
+import { foldForSearch } from './text';
+
 export type DecimalCount = 0 | 2;
 
 type Currency = {
@@ -48,4 +50,23 @@ export function getCurrency(code: CurrencyCode): Currency {
 
 export function isCurrencyCode(text: string): text is CurrencyCode {
   return Object.hasOwn(CURRENCIES, text);
+}
+
+type SearchOptions = { deviceCode: string | null; getName: (code: CurrencyCode) => string };
+
+/** Matches `searchText` against code, symbol and name. The device's currency comes first. */
+export function searchCurrencies(
+  searchText: string,
+  { deviceCode, getName }: SearchOptions,
+): CurrencyCode[] {
+  const foldedText = foldForSearch(searchText).trim();
+  const matches = CURRENCY_CODES.filter((code) =>
+    [code, getCurrency(code).symbol, getName(code)].some((text) =>
+      foldForSearch(text).includes(foldedText),
+    ),
+  );
+  return [
+    ...matches.filter((code) => code === deviceCode),
+    ...matches.filter((code) => code !== deviceCode),
+  ];
 }

@@ -48,6 +48,16 @@ export function calculatePlanFigures(plan: PlanAmounts): PlanFigures {
   return { plannedIncomeMinor, fixedCostsMinor, savingsGoalMinor, availableMinor };
 }
 
+export function sumLimits({ limits }: PlanInput): number {
+  return sumAmounts(Object.values(limits).map((limitMinor) => limitMinor ?? 0));
+}
+
+/** Returns how far the category limits together exceed the available amount, or 0. */
+export function calculateLimitExcessMinor(plan: PlanInput): number {
+  const availableMinor = Math.max(calculatePlanFigures(plan).availableMinor, 0);
+  return Math.max(sumLimits(plan) - availableMinor, 0);
+}
+
 /** The saving of any period, given its share of the plans and the totals of its entries. */
 export function calculateSavedMinor(
   planned: Pick<PlanFigures, 'plannedIncomeMinor' | 'fixedCostsMinor'>,

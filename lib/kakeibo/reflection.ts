@@ -4,16 +4,15 @@ import { validateText } from './text';
 export const PROMISE_OUTCOMES = ['yes', 'partly', 'no'] as const;
 export type PromiseOutcome = (typeof PROMISE_OUTCOMES)[number];
 
+export const TEXT_ANSWER_NAMES = ['promiseNote', 'wentWell', 'surprised', 'changeNext'] as const;
+export type TextAnswerName = (typeof TEXT_ANSWER_NAMES)[number];
+
 export const MAX_ANSWER_LENGTH = 1000;
 
 /** Answers are stored step by step, so a step not yet reached is null or empty. */
-export type ReflectionAnswers = {
+export type ReflectionAnswers = Record<TextAnswerName, string> & {
   actualSavedMinor: number | null;
   promiseKept: PromiseOutcome | null;
-  promiseNote: string;
-  wentWell: string;
-  surprised: string;
-  changeNext: string;
 };
 
 export type Reflection = ReflectionAnswers & {

@@ -39,6 +39,10 @@ export function truncateText(text: string, maxLength: number): string {
   return Array.from(text).slice(0, maxLength).join('');
 }
 
+export function abbreviateText(text: string, maxLength: number): string {
+  return fitsLength(text, maxLength) ? text : `${truncateText(text, maxLength)}…`;
+}
+
 /** Folds case in any script. The pass through upper case equates ß with ss. */
 export function foldCase(text: string): string {
   return text.normalize('NFKC').toLowerCase().toUpperCase().toLowerCase().replaceAll('ς', 'σ');

@@ -22,7 +22,7 @@ export interface SqlDriver<Connection extends SqlConnection = SqlConnection> {
   writeCompactCopy(source: Connection, destination: FileLocation): Promise<void>;
   /** Replaces all of `destination` atomically, with SQLite's backup API. */
   copyDatabase(source: Connection, destination: Connection): Promise<void>;
-  /** Copies the closed journal file byte for byte, even if SQLite cannot read it. */
+  /** Copies the journal file byte for byte. It must be closed, or checkpointed and idle. */
   copyJournalFile(destination: FileLocation): Promise<void>;
   /** Moves the closed journal file and its WAL, so the next `openJournalFile` starts empty. */
   moveJournalFile(destination: FileLocation): Promise<void>;
