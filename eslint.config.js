@@ -116,6 +116,7 @@ module.exports = defineConfig([
           paths: [
             ...['date-fns', 'date-fns/locale', '@expo/vector-icons'].map((name) => ({
               name,
+              allowTypeImports: true,
               message: 'Import from a subpath: Metro bundles every export of the index.',
             })),
             { name: 'react-native', importNames: ['Alert'], message: 'Use the kit dialog.' },

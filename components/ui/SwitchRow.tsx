@@ -1,0 +1,26 @@
+import { Switch } from 'react-native-paper';
+
+import { Icon, type IconName } from './Icon';
+import { InertView } from './InertView';
+import { ListRow } from './ListRow';
+
+type Props = { icon: IconName; title: string; isOn: boolean; onChange: (isOn: boolean) => void };
+
+/** The whole row is the switch, because the native control is smaller than a touch target. */
+export function SwitchRow({ icon, title, isOn, onChange }: Props) {
+  return (
+    <ListRow
+      role="switch"
+      aria-label={title}
+      aria-checked={isOn}
+      title={title}
+      leading={<Icon name={icon} color="muted" />}
+      onPress={() => onChange(!isOn)}
+      trailing={
+        <InertView isInert>
+          <Switch value={isOn} />
+        </InertView>
+      }
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useColors } from '@/hooks/useColors';
+import { useColumn } from '@/hooks/useColumn';
+import { FLOATING_BUTTON_CLEARANCE, HEADER_HEIGHT, SPACING } from '@/lib/theme/metrics';
+
+import { InertView } from '../InertView';
+import { ToastOutlet } from '../overlay/ToastOutlet';
+import { sharedStyles } from '../sharedStyles';
+import { ScrollOffsetContext } from './collapseProgress';
+import { KeyboardAvoider } from './KeyboardAvoider';
+
+export type ScreenSlots = {
+  headerLeft?: ReactNode;
+  headerRight?: ReactNode;
+  footer?: ReactNode;
+  floatingButton?: ReactNode;
+};
+
+type Props = ScreenSlots & { scrollOffset: SharedValue<number>; children: ReactNode };
+
+/** Surrounds scrolling content with safe areas, keyboard avoidance, header buttons and toasts. */
+export function ScreenFrame({
+  scrollOffset,
+  headerLeft,
+  headerRight,
+  footer,
+  floatingButton,
+  children,
+}: Props) {
+  const colors = useColors();
+  const { margin } = useColumn();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const bottomInset = footer ? 0 : insets.bottom;
+  const toastOffset = bottomInset + (floatingButton ? FLOATING_BUTTON_CLEARANCE : SPACING.inner);
+
+  return (
+    <InertView isInert={!isFocused} style={[sharedStyles.fill, { backgroundColor: colors.page }]}>
+      <KeyboardAvoider>
+        <View style={[sharedStyles.fill, { marginTop: insets.top }]}>
+          <ScrollOffsetContext value={scrollOffset}>
+            <View style={[styles.headerSlot, { left: margin - SPACING.inner }]}>{headerLeft}</View>
+            <View style={[styles.headerSlot, { right: margin - SPACING.inner }]}>
+              {headerRight}
+            </View>
+            {children}
+          </ScrollOffsetContext>
+          <View style={[styles.floating, { right: margin, bottom: bottomInset + SPACING.section }]}>
+            {floatingButton}
+          </View>
+          {isFocused && <ToastOutlet bottomOffset={toastOffset} />}
+        </View>
+        {footer}
+      </KeyboardAvoider>
+    </InertView>
+  );
+}
+
+const styles = StyleSheet.create({
+  headerSlot: {
+    position: 'absolute',
+    zIndex: 2,
+    height: HEADER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  floating: { position: 'absolute' },
+});
