@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/form/TextField';
+import { Dialog } from '@/components/ui/overlay/Dialog';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { getTextFieldProps } from '@/hooks/forms/fieldProps';
+import { useTagForm, type TagFormOptions } from '@/hooks/forms/useTagForm';
+
+import { EmojiGrid } from './EmojiGrid';
+
+type Props = TagFormOptions & { onDismiss: () => void };
+
+export function TagDialog({ onDismiss, ...formOptions }: Props) {
+  const { t } = useTranslation();
+  const { form, submitTag } = useTagForm(formOptions);
+  const emojiField = getTextFieldProps(form, 'emoji');
+
+  return (
+    <Dialog
+      title={formOptions.tag ? t('tags.edit') : t('tags.new')}
+      hasAutoFocusField
+      onDismiss={onDismiss}
+      actions={
+        <>
+          <Button label={t('common.cancel')} onPress={onDismiss} />
+          <Button variant="filled" label={t('common.save')} onPress={submitTag} />
+        </>
+      }
+    >
+      <RowGroup>
+        <TextField
+          autoFocus
+          label={t('tags.name')}
+          onSubmitEditing={submitTag}
+          {...getTextFieldProps(form, 'name')}
+        />
+        <TextField
+          label={t('tags.emoji')}
+          placeholder={t('tags.emojiPlaceholder')}
+          {...emojiField}
+        />
+      </RowGroup>
+      <EmojiGrid value={emojiField.value} onChange={emojiField.onChangeText} />
+    </Dialog>
+  );
+}
