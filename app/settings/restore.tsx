@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { SnapshotList } from '@/components/backup/SnapshotList';
+import { NavigationRow } from '@/components/ui/NavigationRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { BackButton } from '@/components/ui/screen/LeaveButton';
+import { ScrollScreen } from '@/components/ui/screen/ScrollScreen';
+import { useJournal } from '@/hooks/useJournal';
+import { useRestore } from '@/hooks/useRestore';
+import { restoreJournal } from '@/lib/journal/restore';
+
+export default function RestoreRoute() {
+  const { t } = useTranslation();
+  const journal = useJournal();
+  const { isRestoring, restoreFromFile, restoreSnapshot } = useRestore({
+    consequence: t('restore.consequence'),
+    applyRestore: (preview) => restoreJournal(journal, preview),
+  });
+
+  return (
+    <ScrollScreen title={t('restore.title')} headerLeft={<BackButton />}>
+      <RowGroup>
+        <NavigationRow
+          icon="file-outline"
+          title={t('restore.fromFile')}
+          hint={t('restore.fromFileHint')}
+          isBusy={isRestoring}
+          disabled={isRestoring}
+          onPress={restoreFromFile}
+        />
+      </RowGroup>
+      <SnapshotList isBusy={isRestoring} onSelect={restoreSnapshot} />
+    </ScrollScreen>
+  );
+}
