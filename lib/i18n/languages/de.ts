@@ -114,7 +114,7 @@ export const de: Language = {
         fixed: 'Was ist schon fest verplant?',
         savings: 'Wie viel möchtest du sparen?',
         limits: 'Möchtest du Limits setzen?',
-        summary: 'Das kannst du ausgeben',
+        summary: 'Was bleibt zum Ausgeben?',
       },
       hints: {
         income: 'Die Einnahmen, die du in diesem Monat erwartest.',

@@ -119,7 +119,7 @@ export const es: Language = {
         fixed: '¿Qué gastos fijos tienes?',
         savings: '¿Cuánto vas a ahorrar?',
         limits: '¿Algún límite este mes?',
-        summary: 'Esto es lo que puedes gastar',
+        summary: '¿Cuánto queda para gastar?',
       },
       hints: {
         income: 'Los ingresos que esperas este mes.',

@@ -120,7 +120,7 @@ export const fr: Language = {
         fixed: 'Quelles sont vos charges fixes ?',
         savings: 'Combien allez-vous épargner ?',
         limits: 'Des plafonds ce mois-ci ?',
-        summary: 'Voici ce que vous pouvez dépenser',
+        summary: 'Que reste-t-il à dépenser ?',
       },
       hints: {
         income: 'Les revenus que vous attendez ce mois-ci.',

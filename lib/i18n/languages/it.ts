@@ -85,14 +85,14 @@ export const it: Language = {
       restoreConsequence: 'Riprenderai da dove si era fermato questo diario.',
     },
     month: {
-      allowance: '{{perDay}} al giorno · {{week}} fino a fine settimana',
+      allowance: '{{perDay}} al giorno · {{week}} per il resto della settimana',
       atLimit: 'Esattamente al limite',
       closed: 'mese chiuso',
       continuePlan: 'Continua il piano',
       dayByDay: 'Vedi giorno per giorno',
       daysLeft_one: 'ancora {{count}} giorno',
       daysLeft: 'ancora {{count}} giorni',
-      draftMessage: 'Ciò che hai inserito è al sicuro. Conterà quando avrai finito.',
+      draftMessage: 'Ciò che hai inserito è salvato. Conterà quando avrai finito.',
       draftTitle: 'Il tuo piano ti aspetta',
       editPlan: 'Modifica il piano',
       emptyMessage:
@@ -111,7 +111,7 @@ export const it: Language = {
       plan: 'Pianifica questo mese',
       readReflection: 'Leggi la riflessione',
       reflect: 'Rifletti su questo mese',
-      reflectHint: 'Cinque brevi passi chiudono il mese',
+      reflectHint: 'Chiudi il mese in cinque brevi passi',
       reflectOn: 'Rifletti su {{month}}',
       reopen: 'Riapri il mese',
       starts: 'inizio: {{date}}',
@@ -123,12 +123,12 @@ export const it: Language = {
         fixed: 'Quanto è già impegnato?',
         savings: 'Quanto vuoi risparmiare?',
         limits: 'Vuoi darti dei limiti?',
-        summary: 'Ecco quanto puoi spendere',
+        summary: 'Quanto resta da spendere?',
       },
       hints: {
         income: 'Le entrate che ti aspetti questo mese.',
-        fixed: 'Le spese fisse sono contate qui: non annotarle di nuovo come voci.',
-        savings: 'Mettilo da parte prima di spendere. Va bene anche zero.',
+        fixed: 'Le spese fisse sono conteggiate qui: non annotarle di nuovo come voci.',
+        savings: 'Metti da parte questa somma prima di spendere. Va bene anche zero.',
         limits: 'Lascia vuota una categoria per non darle un limite.',
         summary: 'Le entrate, meno le spese fisse e l’obiettivo di risparmio.',
       },
@@ -147,7 +147,7 @@ export const it: Language = {
       promise: 'Promessa {{number}}',
       promises: 'Le tue promesse',
       promisesHint: 'Fino a tre piccole cose che farai questo mese.',
-      purpose: 'A che cosa serve?',
+      purpose: 'Per che cosa risparmi?',
       removeLine: 'Rimuovi la riga {{number}}',
       replaceConfirm: 'Sostituisci',
       replaceMessage: 'Righe, obiettivo e limiti di {{month}} sostituiranno quelli attuali.',
@@ -160,10 +160,10 @@ export const it: Language = {
       add: 'Aggiungi voce',
       dayShortcuts: 'Giorni recenti',
       deleted: 'Voce eliminata',
-      deleteMessage: 'Non sarà più contata nelle tue cifre.',
+      deleteMessage: 'Non sarà più inclusa nei totali.',
       deleteTitle: 'Eliminare questa voce?',
       editTitle: 'Modifica voce',
-      incomeHint: 'Le entrate del piano sono già contate. Annota solo quelle extra.',
+      incomeHint: 'Le entrate del piano sono già conteggiate. Annota solo quelle extra.',
       logAgain: 'Annota di nuovo oggi',
       minus: 'Meno',
       newTitle: 'Nuova voce',
@@ -224,9 +224,9 @@ export const it: Language = {
     },
     stats: {
       comparedWith: {
-        week: 'Rispetto alla settimana prima',
-        month: 'Rispetto al mese prima',
-        year: 'Rispetto all’anno prima',
+        week: 'Rispetto alla settimana precedente',
+        month: 'Rispetto al mese precedente',
+        year: 'Rispetto all’anno precedente',
       },
       byCategory: 'Per categoria',
       byDay: 'Per giorno',
@@ -282,7 +282,7 @@ export const it: Language = {
       changeSign: 'Cambia segno',
       closedMessage: 'Ciò che hai scritto è conservato nel tuo diario.',
       closedTitle: 'Il mese è chiuso',
-      keepCopy: 'Tieni una copia',
+      keepCopy: 'Salva una copia',
       planNext: 'Pianifica {{month}}',
     },
     journal: {
@@ -346,7 +346,7 @@ export const it: Language = {
         monthly: 'Mensile',
       },
       day: 'Giorno del mese',
-      denied: 'Le notifiche di Misoka sono disattivate, quindi il promemoria resta spento.',
+      denied: 'Le notifiche di Misoka non sono consentite, quindi il promemoria resta disattivato.',
       explanation:
         'Un promemoria per annotare le spese. Non mostra mai importi e, se lo tocchi, apre una nuova voce.',
       frequency: 'Frequenza',
@@ -365,7 +365,7 @@ export const it: Language = {
       databaseHint: 'L’intero diario, che Misoka può ripristinare',
       explanation:
         'Il tuo diario non è in nessun backup cloud. Per portarlo su un nuovo telefono serve un database esportato e tenuto al sicuro.',
-      hint: 'Tieni una copia o cambia telefono',
+      hint: 'Salva una copia o cambia telefono',
       title: 'Esporta',
     },
     restore: {
@@ -407,7 +407,7 @@ export const it: Language = {
       confirmMessage:
         'Voci, piani, riflessioni, etichette, impostazioni e istantanee su questo telefono saranno eliminati. Non si può annullare. Le esportazioni salvate altrove non vengono toccate.',
       confirmTitle: 'Cancellare tutto?',
-      done: 'Tutto è stato cancellato',
+      done: 'È stato cancellato tutto',
       title: 'Cancella tutto',
     },
     import: {
@@ -496,7 +496,7 @@ export const it: Language = {
         'Scegli un file CSV di un foglio di calcolo, di una banca o di un’altra app. Vedrai un’anteprima prima che venga aggiunto qualcosa.',
       fileTitle: 'Porta qui le tue voci',
       hint: 'Da un foglio di calcolo o da un’altra app',
-      keepAsTag: 'Tieni il nome come etichetta',
+      keepAsTag: 'Mantieni il nome come etichetta',
       line: 'Riga {{line}}',
       missingColumns: 'Scegli una colonna per la data e una per l’importo.',
       noCategory: 'Senza categoria',
@@ -537,7 +537,7 @@ export const it: Language = {
       },
       hint: 'Il kakeibo in un minuto',
       introduction:
-        'Il kakeibo è il libro dei conti di casa giapponese. L’idea è che accorgersi di dove va il denaro cambia il modo di spenderlo. Misoka è il nome dell’ultimo giorno del mese.',
+        'Il kakeibo è il libro dei conti di casa giapponese. L’idea è che accorgersi di dove va il denaro cambi il modo di spenderlo. Misoka è il nome dell’ultimo giorno del mese.',
       plan: 'Inizia il mese da ciò che entrerà, da ciò che è già impegnato e da quanto vuoi risparmiare. Il resto lo puoi spendere.',
       planTitle: 'Pianifica',
       reflect:
@@ -545,7 +545,7 @@ export const it: Language = {
       reflectTitle: 'Rifletti',
       title: 'Il metodo',
       track:
-        'Annota tu ogni spesa, in una di quattro categorie. La breve pausa che richiede è il cuore del metodo.',
+        'Annota tu ogni spesa, in una delle quattro categorie. La breve pausa che richiede è il cuore del metodo.',
       trackTitle: 'Annota',
     },
     validation: {
@@ -590,7 +590,7 @@ export const it: Language = {
       schemaMismatch: 'Le tabelle di questo diario sono state modificate fuori da Misoka.',
       storageFull: 'Lo spazio sul telefono è finito. Liberane un po’ e riprova.',
       truncated: 'Il file è incompleto. Forse la copia si è interrotta.',
-      unknown: 'Non ha funzionato. Riprova.',
+      unknown: 'Qualcosa non ha funzionato. Riprova.',
     },
     currencies: {
       EUR: 'Euro',

@@ -110,7 +110,7 @@ export const ja: Language = {
         fixed: '決まっている支出はありますか？',
         savings: 'いくら貯金しますか？',
         limits: '上限を決めますか？',
-        summary: 'この月に使えるお金です',
+        summary: '使えるお金はいくらですか？',
       },
       hints: {
         income: 'この月に見込んでいる収入を入力します。',
