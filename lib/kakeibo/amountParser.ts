@@ -24,11 +24,14 @@ const THOUSANDS_GROUPING = /^[1-9]\d{0,2}([., '])\d{3}(?:\1\d{3})*$/;
 const INDIAN_GROUPING = /^[1-9]\d?([., '])(?:\d{2}\1)+\d{3}$/;
 const CURRENCY_SIGN = '[$€£¥₩₹฿₱₺]';
 const REGEXP_SPECIAL_CHARACTERS = /[$.]/g;
+// Invisible, and present in amounts copied from right-to-left text.
+const DIRECTION_MARKS = /[\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 
 /** Maps full-width characters, typographic spaces, apostrophes and dashes to ASCII. */
 export function normalizeAmountText(text: string): string {
   return text
     .replace(/[\uFF01-\uFF5E\uFFE0-\uFFE6]/g, (character) => character.normalize('NFKC'))
+    .replace(DIRECTION_MARKS, '')
     .replace(/\s/g, ' ')
     .replace(/[’ʼ]/g, "'")
     .replace(/[−–]/g, '-')
@@ -44,14 +47,15 @@ function getSymbolPattern(currencyCode: CurrencyCode): RegExp {
   const cachedPattern = symbolPatterns.get(currencyCode);
   if (cachedPattern) return cachedPattern;
 
-  const { symbol, localSymbol = symbol } = getCurrency(currencyCode);
+  const { symbol, localSymbol = symbol, foreignSymbol = symbol } = getCurrency(currencyCode);
   const countryCode = currencyCode.slice(0, 2);
   const alternatives = [
     currencyCode,
     `${countryCode} ?${CURRENCY_SIGN}`,
     `${CURRENCY_SIGN} ?${countryCode}`,
-    localSymbol.replace(REGEXP_SPECIAL_CHARACTERS, '\\$&'),
-    symbol.replace(REGEXP_SPECIAL_CHARACTERS, '\\$&'),
+    ...[localSymbol, foreignSymbol, symbol].map((spelling) =>
+      spelling.replace(REGEXP_SPECIAL_CHARACTERS, '\\$&'),
+    ),
     CURRENCY_SIGN,
   ].join('|');
   const pattern = new RegExp(`^(?:${alternatives}) *| *(?:${alternatives})$`, 'i');

@@ -8,6 +8,8 @@ type Currency = {
   decimals: DecimalCount;
   /** A local spelling that the amount parser accepts besides `symbol`. */
   localSymbol?: string;
+  /** A spelling that Intl prints in another country's locale, which the parser also accepts. */
+  foreignSymbol?: string;
 };
 
 const CURRENCIES = {
@@ -16,20 +18,20 @@ const CURRENCIES = {
   GBP: { symbol: '£', decimals: 2 },
   JPY: { symbol: '¥', decimals: 0, localSymbol: '円' },
   CHF: { symbol: 'CHF', decimals: 2, localSymbol: 'Fr.' },
-  CAD: { symbol: '$', decimals: 2 },
+  CAD: { symbol: '$', decimals: 2, foreignSymbol: 'C$' },
   AUD: { symbol: '$', decimals: 2, localSymbol: 'A$' },
   NZD: { symbol: '$', decimals: 2 },
   CNY: { symbol: '¥', decimals: 2, localSymbol: '元' },
   HKD: { symbol: '$', decimals: 2 },
   SGD: { symbol: '$', decimals: 2, localSymbol: 'S$' },
   KRW: { symbol: '₩', decimals: 0, localSymbol: '원' },
-  INR: { symbol: '₹', decimals: 2, localSymbol: 'Rs.' },
+  INR: { symbol: '₹', decimals: 2, localSymbol: 'Rs.', foreignSymbol: 'Rs' },
   IDR: { symbol: 'Rp', decimals: 0, localSymbol: 'Rp.' },
   THB: { symbol: '฿', decimals: 2 },
   PHP: { symbol: '₱', decimals: 2 },
   SEK: { symbol: 'kr', decimals: 2, localSymbol: 'kr.' },
-  NOK: { symbol: 'kr', decimals: 2, localSymbol: 'kr.' },
-  DKK: { symbol: 'kr', decimals: 2, localSymbol: 'kr.' },
+  NOK: { symbol: 'kr', decimals: 2, localSymbol: 'kr.', foreignSymbol: 'Nkr' },
+  DKK: { symbol: 'kr', decimals: 2, localSymbol: 'kr.', foreignSymbol: 'Dkr' },
   PLN: { symbol: 'zł', decimals: 2 },
   CZK: { symbol: 'Kč', decimals: 2 },
   HUF: { symbol: 'Ft', decimals: 0 },
