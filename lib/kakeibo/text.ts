@@ -43,14 +43,19 @@ export function abbreviateText(text: string, maxLength: number): string {
   return fitsLength(text, maxLength) ? text : `${truncateText(text, maxLength)}…`;
 }
 
-/** Folds case in any script. The pass through upper case equates ß with ss. */
-export function foldCase(text: string): string {
+/** The pass through upper case equates ß with ss. */
+function foldLetters(text: string): string {
   return text.normalize('NFKC').toLowerCase().toUpperCase().toLowerCase().replaceAll('ς', 'σ');
+}
+
+/** Folds case in any script. Case mapping detaches the accents of İ and ΐ, which this undoes. */
+export function foldCase(text: string): string {
+  return foldLetters(text).replaceAll('i\u0307', 'i').normalize('NFC');
 }
 
 /** Folds case and accents. Its output is stored, so changing it requires a migration. */
 export function foldForSearch(text: string): string {
-  return foldCase(text.normalize('NFKD').replace(COMBINING_ACCENTS, '')).replace(
+  return foldLetters(text.normalize('NFKD').replace(COMBINING_ACCENTS, '')).replace(
     SEARCH_EQUIVALENT_PATTERN,
     (character) => SEARCH_EQUIVALENTS[character] ?? character,
   );
