@@ -28,6 +28,7 @@ function createTimeZoneProject(timeZone) {
     displayName: timeZone,
     testEnvironment: '<rootDir>/test/support/TimeZoneEnvironment.js',
     testEnvironmentOptions: { timeZone },
+    globals: { configuredTimeZone: timeZone },
     testMatch: ['<rootDir>/lib/kakeibo/calendar.test.ts'],
   };
 }

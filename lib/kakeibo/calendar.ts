@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { addYears } from 'date-fns/addYears';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { isExists } from 'date-fns/isExists';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
@@ -126,23 +127,18 @@ export function listDays(range: DateRange): Day[] {
 
 /** Lists every month that overlaps `range`. */
 export function listMonths(range: DateRange): Month[] {
-  const months: Month[] = [];
-  const lastMonth = getMonthOf(range.to);
-  for (let month = getMonthOf(range.from); month <= lastMonth; month = shiftMonth(month, 1)) {
-    months.push(month);
-  }
-  return months;
+  const firstMonth = getMonthOf(range.from);
+  const monthCount = differenceInCalendarMonths(toLocalDate(range.to), toLocalDate(range.from)) + 1;
+  return Array.from({ length: monthCount }, (_, index) => shiftMonth(firstMonth, index));
 }
 
 /** Lists every whole week that overlaps `range`. */
 export function listWeeks(range: DateRange, weekStart: WeekStart): DateRange[] {
-  const weeks: DateRange[] = [];
-  let week = getWeekRange(range.from, weekStart);
-  while (week.from <= range.to) {
-    weeks.push(week);
-    week = getWeekRange(shiftDay(week.to, 1), weekStart);
-  }
-  return weeks;
+  const { from } = getWeekRange(range.from, weekStart);
+  const weekCount = Math.ceil(countDays({ from, to: range.to }) / 7);
+  return Array.from({ length: weekCount }, (_, index) =>
+    getWeekRange(shiftDay(from, index * 7), weekStart),
+  );
 }
 
 export type RangeProgress =
