@@ -31,14 +31,23 @@ export async function changeCurrency(journal: Journal, currencyCode: CurrencyCod
   );
 }
 
+async function findExampleAmountMinor(repository: Repository): Promise<number | undefined> {
+  const [latestEntry] = await repository.searchEntries({}, 1);
+  if (latestEntry) return latestEntry.amountMinor;
+
+  const plans = await repository.listPlans(getMonthOf(ALL_DATES.from), getMonthOf(ALL_DATES.to));
+  return plans
+    .toReversed()
+    .flatMap(listPlanAmounts)
+    .find((amountMinor) => amountMinor > 0);
+}
+
 /** Returns one of the user's amounts, scaled to 2 decimals, for the currency change warning. */
 export function getExampleHundredths(journal: Journal): Promise<number | null> {
   return journal.database.runRead(async (repository) => {
     const { storedDecimals } = await repository.getSettings();
-    const [latestEntry] = await repository.searchEntries({}, 1);
-    const latestPlan = await repository.getPreviousPlan(getMonthOf(ALL_DATES.to));
-    const amountMinor = latestEntry?.amountMinor ?? (latestPlan && listPlanAmounts(latestPlan)[0]);
-    if (!amountMinor) return null;
+    const amountMinor = await findExampleAmountMinor(repository);
+    if (amountMinor === undefined) return null;
     return storedDecimals === 2 ? amountMinor : amountMinor * RESCALE_FACTOR;
   });
 }
