@@ -16,7 +16,8 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    // Phones do not hint fonts, and hinting changes the width of text.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
     screenshot: 'only-on-failure',
   },
   projects: [

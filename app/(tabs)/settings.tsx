@@ -17,7 +17,6 @@ export default function SettingsRoute() {
         <NavigationRow
           icon="information-outline"
           title={t('about.title')}
-          hint={t('about.hint')}
           onPress={() => router.navigate('/settings/about')}
         />
       </RowGroup>

@@ -22,7 +22,6 @@ export default function AboutRoute() {
         <NavigationRow
           icon="notebook-outline"
           title={t('method.title')}
-          hint={t('method.hint')}
           onPress={() => router.navigate('/settings/method')}
         />
       </RowGroup>

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { SnapshotList } from '@/components/backup/SnapshotList';
+import { CaptionedGroup } from '@/components/ui/CaptionedGroup';
 import { NavigationRow } from '@/components/ui/NavigationRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { BackButton } from '@/components/ui/screen/LeaveButton';
 import { ScrollScreen } from '@/components/ui/screen/ScrollScreen';
 import { useJournal } from '@/hooks/useJournal';
@@ -19,16 +19,15 @@ export default function RestoreRoute() {
 
   return (
     <ScrollScreen title={t('restore.title')} headerLeft={<BackButton />}>
-      <RowGroup>
+      <CaptionedGroup caption={t('restore.fromFileHint')}>
         <NavigationRow
           icon="file-outline"
           title={t('restore.fromFile')}
-          hint={t('restore.fromFileHint')}
           isBusy={isRestoring}
           disabled={isRestoring}
           onPress={restoreFromFile}
         />
-      </RowGroup>
+      </CaptionedGroup>
       <SnapshotList isBusy={isRestoring} onSelect={restoreSnapshot} />
     </ScrollScreen>
   );

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CaptionedGroup } from '@/components/ui/CaptionedGroup';
 import { NavigationRow } from '@/components/ui/NavigationRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { useAction } from '@/hooks/useAction';
 import { useJournal } from '@/hooks/useJournal';
 import { exportCsv, exportDatabase } from '@/lib/journal/export';
@@ -28,19 +28,15 @@ export function ExportRows({ formats }: Props) {
     runAction(() => FORMATS[format].exportFile(journal));
   }
 
-  return (
-    <RowGroup>
-      {formats.map((format) => (
-        <NavigationRow
-          key={format}
-          icon={FORMATS[format].icon}
-          title={t(`export.${format}`)}
-          hint={t(`export.${format}Hint`)}
-          disabled={isRunning}
-          isBusy={isRunning && format === lastFormat}
-          onPress={() => startExport(format)}
-        />
-      ))}
-    </RowGroup>
-  );
+  return formats.map((format) => (
+    <CaptionedGroup key={format} caption={t(`export.${format}Hint`)}>
+      <NavigationRow
+        icon={FORMATS[format].icon}
+        title={t(`export.${format}`)}
+        disabled={isRunning}
+        isBusy={isRunning && format === lastFormat}
+        onPress={() => startExport(format)}
+      />
+    </CaptionedGroup>
+  ));
 }

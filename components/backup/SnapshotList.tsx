@@ -35,7 +35,7 @@ export function SnapshotList({ isBusy, onSelect }: Props) {
             key={snapshot.location.name}
             icon="history"
             title={formatTimestamp(snapshot.createdAt)}
-            value={joinFacts(
+            caption={joinFacts(
               t(`snapshots.reasons.${snapshot.reason}`),
               t('common.entryCount', { count: snapshot.entryCount }),
             )}

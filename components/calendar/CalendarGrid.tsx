@@ -1,43 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { sharedStyles } from '@/components/ui/sharedStyles';
 import { Typography } from '@/components/ui/Typography';
 import { useColumn } from '@/hooks/useColumn';
 import { useFormats } from '@/hooks/useFormats';
-import { joinFacts } from '@/lib/i18n/facts';
 import type { CalendarWeek } from '@/lib/kakeibo/spendingCalendar';
-import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
+import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
 
 import { DayCell } from './DayCell';
+import { WeekTotal } from './WeekTotal';
 
 const DAYS_PER_WEEK = 7;
 /** Seven touch targets and the card's borders. On the narrowest phones this uses the margins. */
 const MIN_GRID_WIDTH = DAYS_PER_WEEK * MIN_TOUCH_SIZE + 2;
-
-function WeekTotal({ week: { spentMinor, shareMinor } }: { week: CalendarWeek }) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormats();
-  const spent = formatMoney(spentMinor);
-  const excessMinor = shareMinor === null ? 0 : spentMinor - shareMinor;
-
-  return (
-    <Typography
-      testID="week-total"
-      variant="caption"
-      color={excessMinor > 0 ? 'negative' : 'muted'}
-      style={styles.weekTotal}
-    >
-      {joinFacts(
-        shareMinor === null
-          ? t('entries.spent', { amount: spent })
-          : t('calendar.weekTotal', { spent, share: formatMoney(shareMinor) }),
-        excessMinor > 0 && t('calendar.weekOver', { amount: formatMoney(excessMinor) }),
-      )}
-    </Typography>
-  );
-}
 
 type Props = { weeks: CalendarWeek[] };
 
@@ -48,7 +26,7 @@ export function CalendarGrid({ weeks }: Props) {
   const spendFreeCount = weeks.flatMap((week) => week.days).filter((day) => day.isSpendFree).length;
 
   return (
-    <View style={[sharedStyles.stack, styles.grid, { width }]}>
+    <View style={[sharedStyles.stack, styles.centered, { width }]}>
       <View aria-hidden style={styles.days}>
         {weeks[0]?.days.map(({ date }) => (
           <Typography
@@ -79,16 +57,18 @@ export function CalendarGrid({ weeks }: Props) {
         ))}
       </RowGroup>
       {spendFreeCount > 0 && (
-        <Typography color="muted" isCentered>
-          {t('calendar.spendFreeDays', { count: spendFreeCount })}
-        </Typography>
+        <View style={[sharedStyles.tightRow, styles.centered]}>
+          <Icon name="leaf" size={16} color="positive" />
+          <Typography color="muted" style={sharedStyles.shrink}>
+            {t('calendar.spendFreeDays', { count: spendFreeCount })}
+          </Typography>
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { alignSelf: 'center' },
+  centered: { alignSelf: 'center' },
   days: { flexDirection: 'row' },
-  weekTotal: { paddingHorizontal: SPACING.rowInset, paddingBottom: 10, textAlign: 'right' },
 });

@@ -16,25 +16,25 @@ import { SPACING } from '@/lib/theme/metrics';
 
 type Props = { day: CalendarDay; width: number };
 
+/** Shows a day number and a rounded amount. A screen reader gets the full date and amount. */
 export function DayCell({ day: { date, spentMinor, isSpendFree }, width }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const { formatMoney, formatCompactAmount, formatDayWithWeekday, toSpokenText } = useFormats();
   const isToday = date === useToday();
-  const accessibleName = joinFacts(
+  const dayName = joinFacts(
     formatDayWithWeekday(date),
     isToday && t('common.today'),
-    spentMinor > 0 && formatMoney(spentMinor),
     isSpendFree && t('calendar.nothingSpent'),
   );
 
   return (
-    <Touchable
-      aria-label={toSpokenText(accessibleName)}
-      onPress={() => router.navigate(`/calendar/${date}`)}
-      style={styles.cell}
-    >
-      <View style={[styles.number, isToday && { backgroundColor: colors.accent }]}>
+    <Touchable onPress={() => router.navigate(`/calendar/${date}`)} style={styles.cell}>
+      <View
+        role="img"
+        aria-label={dayName}
+        style={[styles.number, isToday && { backgroundColor: colors.accent }]}
+      >
         <Typography
           variant="caption"
           color={isToday ? 'onAccent' : 'muted'}
@@ -45,9 +45,15 @@ export function DayCell({ day: { date, spentMinor, isSpendFree }, width }: Props
       </View>
       {isSpendFree && <Icon name="leaf" size={16} color="positive" />}
       {spentMinor > 0 && (
-        <FittedAmount variant="label" maxWidth={width - SPACING.tight}>
-          {formatCompactAmount(spentMinor)}
-        </FittedAmount>
+        <View
+          role="img"
+          aria-label={toSpokenText(formatMoney(spentMinor))}
+          style={[styles.amount, { backgroundColor: colors.track }]}
+        >
+          <FittedAmount variant="label" maxWidth={width - SPACING.inner}>
+            {formatCompactAmount(spentMinor)}
+          </FittedAmount>
+        </View>
       )}
     </Touchable>
   );
@@ -58,9 +64,15 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     gap: 2,
-    minHeight: 60,
+    minHeight: 64,
     paddingVertical: SPACING.inner,
     borderRadius: SPACING.item,
+  },
+  amount: {
+    alignSelf: 'stretch',
+    marginHorizontal: 3,
+    paddingVertical: 2,
+    borderRadius: SPACING.inner,
   },
   number: {
     width: 24,

@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { HeaderMenu } from '@/components/ui/screen/HeaderMenu';
 import { CloseButton } from '@/components/ui/screen/LeaveButton';
+import { RevealGroup } from '@/components/ui/screen/RevealGroup';
 import { ScreenFooter } from '@/components/ui/screen/ScreenFooter';
 import { ScrollScreen } from '@/components/ui/screen/ScrollScreen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -74,6 +75,8 @@ export function EntryEditor({ entry, initialDate }: Props) {
         )
       }
       footer={footer}
+      // Above the keyboard, Undo would cover a category just as the next entry is logged.
+      showsToastInHeader={!entry}
     >
       <View style={styles.fields}>
         <Card style={styles.typeCard}>
@@ -84,21 +87,23 @@ export function EntryEditor({ entry, initialDate }: Props) {
             onChange={(type) => setFieldValue('type', type)}
           />
         </Card>
-        <AmountHero
-          inputRef={amountInputRef}
-          amountOptions={amountOptions}
-          autoFocus={!entry}
-          {...getTextFieldProps(form, 'amountText')}
-        />
-        {values.type === 'expense' ? (
-          <CategoryPicker
-            value={values.category}
-            error={getFieldError(form, 'category')}
-            onChange={(category) => setFieldValue('category', category)}
+        <RevealGroup style={styles.fields}>
+          <AmountHero
+            inputRef={amountInputRef}
+            amountOptions={amountOptions}
+            autoFocus={!entry}
+            {...getTextFieldProps(form, 'amountText')}
           />
-        ) : (
-          <Notice message={t('entry.incomeHint')} />
-        )}
+          {values.type === 'expense' ? (
+            <CategoryPicker
+              value={values.category}
+              error={getFieldError(form, 'category')}
+              onChange={(category) => setFieldValue('category', category)}
+            />
+          ) : (
+            <Notice message={t('entry.incomeHint')} />
+          )}
+        </RevealGroup>
         {!entry && <SuggestionRow noteText={values.note} onSelect={actions.applySuggestion} />}
         <RowGroup>
           <TextField

@@ -18,17 +18,17 @@ export function CandidateRow({ candidate, isSelected, isInClosedMonth, onToggle 
   const { t } = useTranslation();
   const { formatDay } = useFormats();
   const describeEntry = useDescribeEntry();
-  const { title, categoryName, amountText } = describeEntry(candidate);
+  const { categoryName, amountText } = describeEntry(candidate);
 
   return (
     <ChoiceRow
       role="checkbox"
       leading={<CategoryIcon category={candidate.category} />}
-      title={joinFacts(amountText, title)}
+      title={joinFacts(amountText, categoryName)}
+      body={candidate.note}
       caption={joinFacts(
         t('import.line', { line: candidate.line }),
         formatDay(candidate.date),
-        categoryName,
         ...candidate.tagNames,
         candidate.exclusionReason && t(`import.exclusions.${candidate.exclusionReason}`),
         candidate.isNoteShortened && t('import.noteShortened'),

@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { HeaderMenu, type MenuItem } from '@/components/ui/screen/HeaderMenu';
+import type { MenuItem } from '@/components/ui/overlay/Menu';
+import { HeaderMenu } from '@/components/ui/screen/HeaderMenu';
 import { openMonthRecord, openPlan, openReflection } from '@/hooks/navigation';
 import { useAction } from '@/hooks/useAction';
 import { useJournal } from '@/hooks/useJournal';
 import { useReopenPrompt } from '@/hooks/useReopenPrompt';
+import { useToday } from '@/hooks/useToday';
 import type { MonthOverview } from '@/lib/journal/month';
 import { reopenMonth } from '@/lib/journal/monthStatus';
-import { useToday } from '@/hooks/useToday';
 import { canReflectOn, type MonthPlan } from '@/lib/kakeibo/plan';
 
 type Props = { overview: MonthOverview | undefined };

@@ -65,5 +65,5 @@ export function MonthPickerDialog({ selectedMonth, onSelect, onDismiss }: Props)
 }
 
 const styles = StyleSheet.create({
-  month: { flexGrow: 1, minWidth: '30%' },
+  month: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: 0 },
 });

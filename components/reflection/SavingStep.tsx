@@ -40,7 +40,6 @@ export function SavingStep({ form, figures, amountOptions }: Props) {
           // Number pads have no minus key.
           trailing={
             <IconButton
-              isOutlined
               icon="plus-minus-variant"
               label={t('reflection.changeSign')}
               onPress={() => field.onChangeText(toggleSign(field.value))}

@@ -39,19 +39,16 @@ export function DataRows() {
         <NavigationRow
           icon="export-variant"
           title={t('export.title')}
-          hint={t('export.hint')}
           onPress={() => router.navigate('/settings/export')}
         />
         <NavigationRow
           icon="backup-restore"
           title={t('restore.title')}
-          hint={t('restore.hint')}
           onPress={() => router.navigate('/settings/restore')}
         />
         <NavigationRow
           icon="file-table-outline"
           title={t('import.title')}
-          hint={t('import.hint')}
           onPress={() => router.navigate('/settings/import')}
         />
         <NavigationRow

@@ -31,7 +31,7 @@ export function PreferenceRows() {
           <NavigationRow
             icon="cash"
             title={t('currency.title')}
-            value={joinFacts(t(`currencies.${settings.currencyCode}`), settings.currencyCode)}
+            caption={joinFacts(t(`currencies.${settings.currencyCode}`), settings.currencyCode)}
             onPress={() => router.navigate('/settings/currency')}
           />
           <SelectRow
@@ -49,7 +49,7 @@ export function PreferenceRows() {
           <NavigationRow
             icon="bell-outline"
             title={t('reminders.title')}
-            value={t(`reminders.modes.${settings.reminderMode}`)}
+            caption={t(`reminders.modes.${settings.reminderMode}`)}
             onPress={() => router.navigate('/settings/reminders')}
           />
         </RowGroup>

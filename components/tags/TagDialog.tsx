@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { Portal } from 'react-native-paper';
 
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/form/TextField';
-import { Dialog } from '@/components/ui/overlay/Dialog';
+import { DialogContent } from '@/components/ui/overlay/Dialog';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { getTextFieldProps } from '@/hooks/forms/fieldProps';
 import { useTagForm, type TagFormOptions } from '@/hooks/forms/useTagForm';
@@ -11,13 +12,13 @@ import { EmojiGrid } from './EmojiGrid';
 
 type Props = TagFormOptions & { onDismiss: () => void };
 
-export function TagDialog({ onDismiss, ...formOptions }: Props) {
+function TagForm({ onDismiss, ...formOptions }: Props) {
   const { t } = useTranslation();
   const { form, submitTag } = useTagForm(formOptions);
   const emojiField = getTextFieldProps(form, 'emoji');
 
   return (
-    <Dialog
+    <DialogContent
       title={formOptions.tag ? t('tags.edit') : t('tags.new')}
       hasAutoFocusField
       onDismiss={onDismiss}
@@ -42,6 +43,16 @@ export function TagDialog({ onDismiss, ...formOptions }: Props) {
         />
       </RowGroup>
       <EmojiGrid value={emojiField.value} onChange={emojiField.onChangeText} />
-    </Dialog>
+    </DialogContent>
+  );
+}
+
+export function TagDialog(props: Props) {
+  // Portal forwards props one render late, which resets a native input's text on each keystroke.
+  // The form's state therefore lives inside it.
+  return (
+    <Portal>
+      <TagForm {...props} />
+    </Portal>
   );
 }

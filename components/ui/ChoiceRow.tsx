@@ -11,6 +11,7 @@ const ICONS = {
 type Props = {
   role: 'radio' | 'checkbox';
   title: string;
+  body?: string;
   caption?: string;
   leading?: ReactNode;
   isSelected: boolean;

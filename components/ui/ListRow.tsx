@@ -10,6 +10,7 @@ import { Typography } from './Typography';
 type Props = AccessibilityProps & {
   title: string;
   titleColor?: ColorRole;
+  body?: string;
   caption?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -20,6 +21,7 @@ type Props = AccessibilityProps & {
 export function ListRow({
   title,
   titleColor,
+  body,
   caption,
   leading,
   trailing,
@@ -34,6 +36,7 @@ export function ListRow({
         <Typography variant="heading" color={titleColor}>
           {title}
         </Typography>
+        {body ? <Typography>{body}</Typography> : null}
         {caption ? <Typography variant="caption">{caption}</Typography> : null}
       </View>
       {trailing}

@@ -1,5 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { useColumn } from '@/hooks/useColumn';
+import { SPACING } from '@/lib/theme/metrics';
+
 import { Chip } from './Chip';
 import { ChipGroup } from './ChipGroup';
 
@@ -13,8 +16,8 @@ type Props<Value> = {
 };
 
 export function SegmentedControl<Value>({ label, options, value, onChange }: Props<Value>) {
-  // Pills share the row equally, and one with a long label wraps rather than being cut.
-  const minWidth = `${Math.floor(100 / options.length) - 4}%` as const;
+  // Where space is short, each pill takes the width of its label so that no word breaks.
+  const flexBasis = useColumn().isCompact ? 'auto' : 0;
 
   return (
     <ChipGroup role="radiogroup" label={label}>
@@ -25,7 +28,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Pro
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.pill, { minWidth }]}
+          style={[styles.pill, { flexBasis }]}
         />
       ))}
     </ChipGroup>
@@ -33,5 +36,5 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Pro
 }
 
 const styles = StyleSheet.create({
-  pill: { flexGrow: 1, paddingHorizontal: 8 },
+  pill: { flexGrow: 1, paddingHorizontal: SPACING.inner },
 });

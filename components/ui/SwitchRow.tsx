@@ -1,5 +1,7 @@
 import { Switch } from 'react-native-paper';
 
+import { useColors } from '@/hooks/useColors';
+
 import { Icon, type IconName } from './Icon';
 import { InertView } from './InertView';
 import { ListRow } from './ListRow';
@@ -8,6 +10,7 @@ type Props = { icon: IconName; title: string; isOn: boolean; onChange: (isOn: bo
 
 /** The whole row is the switch, because the native control is smaller than a touch target. */
 export function SwitchRow({ icon, title, isOn, onChange }: Props) {
+  const colors = useColors();
   return (
     <ListRow
       role="switch"
@@ -18,7 +21,13 @@ export function SwitchRow({ icon, title, isOn, onChange }: Props) {
       onPress={() => onChange(!isOn)}
       trailing={
         <InertView isInert>
-          <Switch value={isOn} />
+          <Switch
+            value={isOn}
+            color={colors.onAccent}
+            thumbColor={colors.card}
+            trackColor={{ false: colors.muted, true: colors.positive }}
+            ios_backgroundColor={colors.muted}
+          />
         </InertView>
       }
     />

@@ -13,7 +13,7 @@ export function getLastPressedElement(): HostInstance | null {
 
 /** Moves keyboard focus and screen-reader focus to `element`. */
 export function moveFocus(element: HostInstance | null): void {
-  if (!element) return;
+  if (!element?.isConnected) return;
   element.focus();
   if (Platform.OS === 'ios' || Platform.OS === 'android') {
     AccessibilityInfo.sendAccessibilityEvent(element, 'focus');

@@ -1,7 +1,7 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 export const FONT_ASSETS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
 
@@ -12,7 +12,7 @@ export const FONT_FAMILIES = {
   bold: 'Inter_700Bold',
 } satisfies Record<string, keyof typeof FONT_ASSETS>;
 
-export const TEXT_STYLES = {
+export const TEXT_STYLES = StyleSheet.create({
   hero: { fontFamily: FONT_FAMILIES.bold, fontSize: 36, lineHeight: 44 },
   figure: { fontFamily: FONT_FAMILIES.bold, fontSize: 24, lineHeight: 30 },
   title: { fontFamily: FONT_FAMILIES.bold, fontSize: 22, lineHeight: 28 },
@@ -20,6 +20,6 @@ export const TEXT_STYLES = {
   label: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 14, lineHeight: 18 },
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 12, lineHeight: 16 },
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinFacts } from '@/lib/i18n/facts';
+
 import { Button } from '../Button';
 import type { IconName } from '../Icon';
 import { NavigationRow } from '../NavigationRow';
@@ -33,8 +35,7 @@ export function SelectRow<Value>({ icon, title, hint, options, value, onChange }
       <NavigationRow
         icon={icon}
         title={title}
-        value={selectedOption?.label}
-        hint={hint}
+        caption={joinFacts(selectedOption?.label, hint)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -3,9 +3,9 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { useColors } from '@/hooks/useColors';
 
-type Props = { onPress?: () => void };
+type Props = { isTransparent?: boolean; onPress?: () => void };
 
-export function Backdrop({ onPress }: Props) {
+export function Backdrop({ isTransparent, onPress }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
@@ -15,7 +15,7 @@ export function Backdrop({ onPress }: Props) {
       tabIndex={-1}
       disabled={!onPress}
       onPress={onPress}
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+      style={[StyleSheet.absoluteFill, !isTransparent && { backgroundColor: colors.backdrop }]}
     />
   );
 }

@@ -23,38 +23,42 @@ type Props = {
   children: ReactNode;
 };
 
-/** Open while mounted. */
-export function Dialog({ title, actions, onDismiss, hasAutoFocusField, children }: Props) {
+/** A dialog for a caller that supplies the Portal itself. */
+export function DialogContent({ title, actions, onDismiss, hasAutoFocusField, children }: Props) {
   const insets = useSafeAreaInsets();
   const focusOnce = useModalFocus();
   useAndroidBack(true, () => onDismiss?.());
 
   return (
-    <Portal>
-      <KeyboardAvoider>
-        <Backdrop onPress={onDismiss} />
-        <View style={[styles.viewport, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            onAccessibilityEscape={onDismiss}
-            style={styles.dialog}
-          >
-            <Card background="page" style={styles.card}>
-              <ModalTitle ref={hasAutoFocusField ? undefined : focusOnce}>{title}</ModalTitle>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-              <View style={styles.actions}>{actions}</View>
-            </Card>
-          </View>
-          <ToastOutlet bottomOffset={SPACING.inner} />
+    <KeyboardAvoider>
+      <Backdrop onPress={onDismiss} />
+      <View style={[styles.viewport, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onDismiss}
+          style={styles.dialog}
+        >
+          <Card background="page" style={styles.card}>
+            <ModalTitle ref={hasAutoFocusField ? undefined : focusOnce}>{title}</ModalTitle>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            <View style={styles.actions}>{actions}</View>
+          </Card>
         </View>
-      </KeyboardAvoider>
+        <ToastOutlet position={{ bottom: SPACING.inner }} />
+      </View>
+    </KeyboardAvoider>
+  );
+}
+
+/** Open while mounted. */
+export function Dialog(props: Props) {
+  return (
+    <Portal>
+      <DialogContent {...props} />
     </Portal>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -25,6 +26,7 @@ type Props = { children: ReactNode };
  */
 export function OverlayHost({ children }: Props) {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const [modalCount, setModalCount] = useState(0);
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
 
@@ -43,7 +45,7 @@ export function OverlayHost({ children }: Props) {
       <SetModalCountContext value={setModalCount}>
         <ConfirmContext value={requestConfirmation}>
           <Portal.Host>
-            <InertView isInert={modalCount > 0} style={sharedStyles.fill}>
+            <InertView isInert={modalCount > 0 || !isFocused} style={sharedStyles.fill}>
               {children}
             </InertView>
             {pending && (

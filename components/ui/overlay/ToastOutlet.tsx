@@ -1,5 +1,5 @@
 import { useEffect, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useColors } from '@/hooks/useColors';
 import { useColumn } from '@/hooks/useColumn';
@@ -12,10 +12,10 @@ import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
 import { ToastStateContext } from './ToastProvider';
 
-type Props = { bottomOffset: number };
+type Props = { position: ViewStyle };
 
 /** Each screen and dialog has an outlet, because one at the root would be behind an iOS modal. */
-export function ToastOutlet({ bottomOffset }: Props) {
+export function ToastOutlet({ position }: Props) {
   const { toast, setToast, outletIds, setOutletIds } = useRequiredContext(
     ToastStateContext,
     'ToastStateContext',
@@ -31,7 +31,6 @@ export function ToastOutlet({ bottomOffset }: Props) {
 
   if (!toast || outletIds.at(-1) !== outletId) return null;
   const { message, isError, action } = toast;
-  const position = { left: margin, right: margin, bottom: bottomOffset };
 
   function pressAction() {
     setToast(null);
@@ -46,7 +45,7 @@ export function ToastOutlet({ bottomOffset }: Props) {
         sharedStyles.tightRow,
         styles.toast,
         position,
-        { backgroundColor: isError ? colors.negative : colors.accent },
+        { left: margin, right: margin, backgroundColor: isError ? colors.negative : colors.accent },
       ]}
     >
       <Icon name={isError ? 'alert-circle-outline' : 'check'} size={18} color="onAccent" />

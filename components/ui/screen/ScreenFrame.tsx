@@ -6,7 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '@/hooks/useColors';
 import { useColumn } from '@/hooks/useColumn';
-import { FLOATING_BUTTON_CLEARANCE, HEADER_HEIGHT, SPACING } from '@/lib/theme/metrics';
+import {
+  FLOATING_BUTTON_CLEARANCE,
+  HEADER_HEIGHT,
+  MIN_TOUCH_SIZE,
+  SPACING,
+} from '@/lib/theme/metrics';
 
 import { InertView } from '../InertView';
 import { ToastOutlet } from '../overlay/ToastOutlet';
@@ -19,6 +24,7 @@ export type ScreenSlots = {
   headerRight?: ReactNode;
   footer?: ReactNode;
   floatingButton?: ReactNode;
+  showsToastInHeader?: boolean;
 };
 
 type Props = ScreenSlots & { scrollOffset: SharedValue<number>; children: ReactNode };
@@ -30,6 +36,7 @@ export function ScreenFrame({
   headerRight,
   footer,
   floatingButton,
+  showsToastInHeader,
   children,
 }: Props) {
   const colors = useColors();
@@ -37,7 +44,9 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const bottomInset = footer ? 0 : insets.bottom;
-  const toastOffset = bottomInset + (floatingButton ? FLOATING_BUTTON_CLEARANCE : SPACING.inner);
+  const toastPosition = showsToastInHeader
+    ? { top: 2, marginLeft: MIN_TOUCH_SIZE }
+    : { bottom: bottomInset + (floatingButton ? FLOATING_BUTTON_CLEARANCE : SPACING.inner) };
 
   return (
     <InertView isInert={!isFocused} style={[sharedStyles.fill, { backgroundColor: colors.page }]}>
@@ -53,7 +62,7 @@ export function ScreenFrame({
           <View style={[styles.floating, { right: margin, bottom: bottomInset + SPACING.section }]}>
             {floatingButton}
           </View>
-          {isFocused && <ToastOutlet bottomOffset={toastOffset} />}
+          {isFocused && <ToastOutlet position={toastPosition} />}
         </View>
         {footer}
       </KeyboardAvoider>

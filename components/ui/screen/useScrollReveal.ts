@@ -22,11 +22,11 @@ export function useScrollReveal({ scrollViewRef, contentRef, scrollOffset }: Scr
     if (!field || !contentRef.current || viewportHeightRef.current === 0) return;
 
     field.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const maxOffset = top - HEADER_HEIGHT;
-      const minOffset = top + height + SPACING.section - viewportHeightRef.current;
-      const offset = Math.max(Math.min(scrollOffset.get(), maxOffset), minOffset, 0);
-      if (offset !== scrollOffset.get())
-        scrollViewRef.current?.scrollTo({ y: offset, animated: false });
+      const offsetBelowHeader = Math.min(scrollOffset.get(), top - HEADER_HEIGHT);
+      const offsetAboveKeyboard = top + height + SPACING.inner - viewportHeightRef.current;
+      // A field taller than the viewport keeps its top visible.
+      const offset = Math.min(Math.max(offsetBelowHeader, offsetAboveKeyboard, 0), top);
+      scrollViewRef.current?.scrollTo({ y: offset, animated: false });
     });
   }
 

@@ -355,7 +355,6 @@ export const de: Language = {
       databaseHint: 'Das ganze Haushaltsbuch zum Wiederherstellen in Misoka',
       explanation:
         'Dein Haushaltsbuch wird in keiner Cloud gesichert. Für den Umzug auf ein neues Handy exportierst du die Datenbank und bewahrst sie sicher auf.',
-      hint: 'Kopie sichern oder Handy wechseln',
       title: 'Export',
     },
     restore: {
@@ -366,7 +365,6 @@ export const de: Language = {
       done: 'Haushaltsbuch wiederhergestellt',
       fromFile: 'Aus einer Datei laden',
       fromFileHint: 'Eine aus Misoka exportierte Datenbank',
-      hint: 'Export oder lokale Sicherung',
       months: 'Monate',
       title: 'Sicherung laden',
     },
@@ -480,7 +478,6 @@ export const de: Language = {
       fileMessage:
         'Wähle eine CSV-Datei aus einem Tabellenprogramm, von deiner Bank oder aus einer anderen App. Bevor etwas hinzugefügt wird, siehst du eine Vorschau.',
       fileTitle: 'Bring deine Einträge mit',
-      hint: 'Aus einer Tabelle oder einer anderen App',
       keepAsTag: 'Namen als Label behalten',
       line: 'Zeile {{line}}',
       missingColumns: 'Wähle eine Spalte für das Datum und eine für den Betrag.',
@@ -507,7 +504,6 @@ export const de: Language = {
     },
     about: {
       backupTitle: 'Datensicherung',
-      hint: 'Methode, Datenschutz und Version',
       privacy:
         'Misoka kommt ohne Konto, Werbung und Nutzungsanalyse aus, geht nie ins Netz und sammelt keine Daten. Dein Haushaltsbuch verlässt dieses Handy nur, wenn du es exportierst.',
       privacyTitle: 'Datenschutz',
@@ -521,7 +517,6 @@ export const de: Language = {
         culture: 'Was den Geist anregt: Bücher, Filme, Musik, Kurse.',
         unexpected: 'Was nicht vorhersehbar war: Reparaturen, Bußgelder, Zahnarzt.',
       },
-      hint: 'Kakeibo in einer Minute',
       introduction:
         'Kakeibo ist das japanische Haushaltsbuch. Die Idee dahinter: Wer sieht, wohin das Geld fließt, gibt es anders aus. Misoka heißt der letzte Tag des Monats.',
       plan: 'Halte zu Monatsbeginn fest, was du einnimmst, was schon verplant ist und was du sparen möchtest. Den Rest kannst du ausgeben.',

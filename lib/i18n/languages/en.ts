@@ -113,7 +113,7 @@ export const en = {
         fixed: 'What is already spoken for?',
         savings: 'How much will you save?',
         limits: 'Any limits this month?',
-        summary: 'This is yours to spend',
+        summary: 'What is left to spend?',
       },
       hints: {
         income: 'The income you expect this month.',
@@ -348,7 +348,6 @@ export const en = {
       databaseHint: 'The whole journal, which Misoka can restore',
       explanation:
         'Your journal is in no cloud backup. An exported database, kept somewhere safe, is the way to bring it to a new phone.',
-      hint: 'Keep a copy, or move to a new phone',
       title: 'Export',
     },
     restore: {
@@ -359,7 +358,6 @@ export const en = {
       done: 'Journal restored',
       fromFile: 'Restore from a file',
       fromFileHint: 'A database exported from Misoka',
-      hint: 'From an export or a snapshot',
       months: 'Months',
       title: 'Restore',
     },
@@ -471,7 +469,6 @@ export const en = {
       fileMessage:
         'Choose a CSV file from a spreadsheet, a bank or another app. You will see a preview before anything is added.',
       fileTitle: 'Bring your entries in',
-      hint: 'From a spreadsheet or another app',
       keepAsTag: 'Keep the name as a tag',
       line: 'Line {{line}}',
       missingColumns: 'Choose a column for the date and one for the amount.',
@@ -498,7 +495,6 @@ export const en = {
     },
     about: {
       backupTitle: 'Backups',
-      hint: 'The method, privacy and version',
       privacy:
         'Misoka has no account, no ads and no analytics, and it never uses the network. It collects nothing. Your journal leaves this phone only when you export it.',
       privacyTitle: 'Privacy',
@@ -512,7 +508,6 @@ export const en = {
         culture: 'What feeds the mind: books, films, music, courses.',
         unexpected: 'What you could not foresee: repairs, fines, the dentist.',
       },
-      hint: 'Kakeibo in a minute',
       introduction:
         'Kakeibo is the Japanese household ledger. Its idea is that noticing where money goes changes how you spend it. Misoka is the word for the last day of the month.',
       plan: 'Begin the month with what will come in, what is already spoken for and what you want to save. The rest is yours to spend.',

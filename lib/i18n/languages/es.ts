@@ -356,7 +356,6 @@ export const es: Language = {
       databaseHint: 'El diario completo, que Misoka puede restaurar',
       explanation:
         'Tu diario no está en ninguna copia en la nube. Para llevarlo a un teléfono nuevo, exporta la base de datos y guárdala en un lugar seguro.',
-      hint: 'Guarda una copia o cambia de teléfono',
       title: 'Exportar',
     },
     restore: {
@@ -366,7 +365,6 @@ export const es: Language = {
       done: 'Diario restaurado',
       fromFile: 'Restaurar desde un archivo',
       fromFileHint: 'Una base de datos exportada desde Misoka',
-      hint: 'Desde una exportación o una instantánea',
       months: 'Meses',
       title: 'Restaurar',
     },
@@ -485,7 +483,6 @@ export const es: Language = {
       fileMessage:
         'Elige un archivo CSV de una hoja de cálculo, un banco u otra app. Tendrás una vista previa antes de que se añada nada.',
       fileTitle: 'Trae tus apuntes',
-      hint: 'Desde una hoja de cálculo u otra app',
       keepAsTag: 'Conservar el nombre como etiqueta',
       line: 'Línea {{line}}',
       missingColumns: 'Elige una columna para la fecha y otra para el importe.',
@@ -512,7 +509,6 @@ export const es: Language = {
     },
     about: {
       backupTitle: 'Copias de seguridad',
-      hint: 'Método, privacidad y versión',
       privacy:
         'Misoka no tiene cuentas, anuncios ni estadísticas de uso, y nunca se conecta a la red. No recopila nada. Tu diario solo sale de este teléfono cuando lo exportas.',
       privacyTitle: 'Privacidad',
@@ -526,7 +522,6 @@ export const es: Language = {
         culture: 'Lo que alimenta la mente: libros, cine, música, cursos.',
         unexpected: 'Lo que no podías prever: averías, multas, el dentista.',
       },
-      hint: 'El kakeibo en un minuto',
       introduction:
         'El kakeibo es el libro japonés de cuentas del hogar. Su idea es que fijarte en adónde va el dinero cambia tu forma de gastarlo. Misoka es el nombre del último día del mes.',
       plan: 'Empieza el mes con lo que va a entrar, lo que ya está comprometido y lo que quieres ahorrar. El resto es lo que puedes gastar.',

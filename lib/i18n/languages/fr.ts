@@ -362,7 +362,6 @@ export const fr: Language = {
       databaseHint: 'Le carnet complet, que Misoka peut restaurer',
       explanation:
         'Votre carnet n’est pas sauvegardé dans le cloud. Pour le retrouver sur un nouveau téléphone, exportez la base de données et gardez-la en lieu sûr.',
-      hint: 'Garder une copie ou changer de téléphone',
       title: 'Exporter',
     },
     restore: {
@@ -373,7 +372,6 @@ export const fr: Language = {
       done: 'Carnet restauré',
       fromFile: 'Restaurer depuis un fichier',
       fromFileHint: 'Une base de données exportée de Misoka',
-      hint: 'Depuis un export ou un instantané',
       months: 'Mois',
       title: 'Restaurer',
     },
@@ -493,7 +491,6 @@ export const fr: Language = {
       fileMessage:
         'Choisissez un fichier CSV issu d’un tableur, d’une banque ou d’une autre application. Vous verrez un aperçu avant tout ajout.',
       fileTitle: 'Importez vos opérations',
-      hint: 'Depuis un tableur ou une autre application',
       keepAsTag: 'Garder le nom comme étiquette',
       line: 'Ligne {{line}}',
       missingColumns: 'Choisissez une colonne pour la date et une pour le montant.',
@@ -519,7 +516,6 @@ export const fr: Language = {
     },
     about: {
       backupTitle: 'Sauvegardes',
-      hint: 'Méthode, confidentialité et version',
       privacy:
         'Misoka fonctionne sans compte, sans publicité ni mesure d’audience, et n’utilise jamais le réseau. Rien n’est collecté. Votre carnet ne quitte ce téléphone que si vous l’exportez.',
       privacyTitle: 'Confidentialité',
@@ -533,7 +529,6 @@ export const fr: Language = {
         culture: 'Ce qui nourrit l’esprit : livres, films, musique, cours.',
         unexpected: 'Ce que vous ne pouviez pas prévoir : réparations, amendes, dentiste.',
       },
-      hint: 'Le kakeibo en une minute',
       introduction:
         'Le kakeibo est le livre de comptes des foyers japonais. Son principe : voir où va l’argent change la façon de le dépenser. Misoka désigne le dernier jour du mois.',
       plan: 'En début de mois, notez ce qui va rentrer, ce qui est déjà engagé et ce que vous voulez épargner. Vous pouvez dépenser le reste.',

@@ -365,7 +365,6 @@ export const it: Language = {
       databaseHint: 'L’intero diario, che Misoka può ripristinare',
       explanation:
         'Il tuo diario non è in nessun backup cloud. Per portarlo su un nuovo telefono serve un database esportato e tenuto al sicuro.',
-      hint: 'Salva una copia o cambia telefono',
       title: 'Esporta',
     },
     restore: {
@@ -375,7 +374,6 @@ export const it: Language = {
       done: 'Diario ripristinato',
       fromFile: 'Ripristina da un file',
       fromFileHint: 'Un database esportato da Misoka',
-      hint: 'Da un’esportazione o da un’istantanea',
       months: 'Mesi',
       title: 'Ripristina',
     },
@@ -495,7 +493,6 @@ export const it: Language = {
       fileMessage:
         'Scegli un file CSV di un foglio di calcolo, di una banca o di un’altra app. Vedrai un’anteprima prima che venga aggiunto qualcosa.',
       fileTitle: 'Porta qui le tue voci',
-      hint: 'Da un foglio di calcolo o da un’altra app',
       keepAsTag: 'Mantieni il nome come etichetta',
       line: 'Riga {{line}}',
       missingColumns: 'Scegli una colonna per la data e una per l’importo.',
@@ -521,7 +518,6 @@ export const it: Language = {
     },
     about: {
       backupTitle: 'Backup',
-      hint: 'Metodo, privacy e versione',
       privacy:
         'Misoka non ha account, pubblicità né statistiche d’uso, e non usa mai la rete. Non raccoglie nulla. Il diario lascia questo telefono solo quando lo esporti.',
       privacyTitle: 'Privacy',
@@ -535,7 +531,6 @@ export const it: Language = {
         culture: 'Ciò che nutre la mente: libri, film, musica, corsi.',
         unexpected: 'Ciò che non potevi prevedere: guasti, multe, dentista.',
       },
-      hint: 'Il kakeibo in un minuto',
       introduction:
         'Il kakeibo è il libro dei conti di casa giapponese. L’idea è che accorgersi di dove va il denaro cambi il modo di spenderlo. Misoka è il nome dell’ultimo giorno del mese.',
       plan: 'Inizia il mese da ciò che entrerà, da ciò che è già impegnato e da quanto vuoi risparmiare. Il resto lo puoi spendere.',

@@ -337,7 +337,6 @@ export const ja: Language = {
       databaseHint: 'Misokaで復元できる家計簿全体のデータ',
       explanation:
         '家計簿はクラウドにバックアップされません。機種変更に備えて、データベースを書き出し、安全な場所に保管してください。',
-      hint: 'コピーの保存や機種変更に',
       title: '書き出し',
     },
     restore: {
@@ -347,7 +346,6 @@ export const ja: Language = {
       done: '家計簿を復元しました',
       fromFile: 'ファイルから復元',
       fromFileHint: 'Misokaから書き出したデータベース',
-      hint: 'ファイルやスナップショットから',
       months: '月数',
       title: '復元',
     },
@@ -457,7 +455,6 @@ export const ja: Language = {
       fileMessage:
         '表計算ソフト、銀行、ほかのアプリのCSVファイルを選んでください。追加する前に内容を確認できます。',
       fileTitle: '記録を取り込む',
-      hint: '表計算ソフトやほかのアプリから',
       keepAsTag: '名前をタグとして残す',
       line: '{{line}}行目',
       missingColumns: '日付の列と金額の列を選んでください。',
@@ -481,7 +478,6 @@ export const ja: Language = {
     },
     about: {
       backupTitle: 'バックアップ',
-      hint: '考え方、プライバシー、バージョン',
       privacy:
         'Misokaにはアカウントも広告も利用状況の解析もなく、通信やデータの収集は一切行いません。家計簿が端末の外に出るのは、ご自身で書き出したときだけです。',
       privacyTitle: 'プライバシー',
@@ -495,7 +491,6 @@ export const ja: Language = {
         culture: '心を豊かにするもの：本、映画、音楽、講座など。',
         unexpected: '予想できなかったもの：修理、罰金、歯の治療など。',
       },
-      hint: '1分でわかる家計簿',
       introduction:
         'お金の行き先に気づくと、使い方が変わります。これが、昔から続く家計簿の考え方です。Misokaという名前は、月の最後の日を指す「晦日（みそか）」に由来します。',
       plan: '月のはじめに、入ってくるお金、決まっている支出、貯めたい金額を書き出します。残りが自由に使えるお金です。',
