@@ -34,8 +34,7 @@ async function captureScene(page: Page, pathPrefix: string): Promise<void> {
   await page.screenshot({ path: `${pathPrefix}.png`, animations: 'disabled' });
 
   const extraHeight = Math.min(await page.evaluate(measureScrollableHeight), MAX_EXTRA_HEIGHT);
-  // A resize would close an open menu.
-  if (extraHeight === 0 || (await page.getByRole('menu').isVisible())) return;
+  if (extraHeight === 0) return;
   const viewport = page.viewportSize();
   await page.setViewportSize({ ...viewport, height: viewport.height + extraHeight });
   await page.screenshot({ path: `${pathPrefix}.full.png`, animations: 'disabled' });

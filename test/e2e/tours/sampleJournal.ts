@@ -76,6 +76,8 @@ const tourStats: Tour = async (app, visitScene) => {
     await app.stats.selectUnit(unit);
     await visitScene(`stats-${unit}`, app.getText(app.t(`stats.comparedWith.${unit}`)));
   }
+  await app.pressButton(app.t('previousPeriod.year'));
+  await visitScene('stats-past-year', app.getText('2025'));
 };
 
 const tourWizard: Tour = async (app, visitScene) => {
@@ -97,7 +99,6 @@ const tourReflection: Tour = async (app, visitScene) => {
   await month.showPreviousMonth();
   await app.getText(new RegExp(t('month.closed'))).waitFor();
   await app.pressButton(t('common.more'));
-  await app.getControl('menuitem', t('month.reopen')).hover();
   await visitScene('month-menu', app.getControl('menuitem', t('month.reopen')));
   await app.getControl('menuitem', t('month.reopen')).click();
   await visitScene('reopen-dialog', app.dialog);
