@@ -112,11 +112,10 @@ export function runWithSnapshot<Result>(
 
 export function createDailySnapshotIfDue(journal: Journal): Promise<void> {
   return runWithSnapshotLock(async () => {
-    const { revision } = await journal.database.getState();
     const latestDaily = (await listSnapshots(journal)).find(({ reason }) => reason === 'daily');
-    const hasChanged = revision !== (latestDaily?.revision ?? 0);
-    const isTakenToday = latestDaily && toDay(latestDaily.createdAt) === getToday(journal);
-    if (!hasChanged || isTakenToday) return;
+    if (latestDaily && toDay(latestDaily.createdAt) === getToday(journal)) return;
+    const { revision } = await journal.database.getState();
+    if (revision === (latestDaily?.revision ?? 0)) return;
 
     await createSnapshot(journal, 'daily');
     await pruneSnapshots(journal);
