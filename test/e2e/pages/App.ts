@@ -1,3 +1,5 @@
+import { addHours } from 'date-fns/addHours';
+
 import { DEFAULT_NOW } from '@/test/support/nodeServices';
 
 import { buildJournalFile, type Seed } from '../support/journalFile';
@@ -38,6 +40,17 @@ export class App extends BasePage {
   /** Opens a EUR journal that has completed Setup and holds what `seed` writes. */
   async launchWithJournal(seed?: Seed, options: LaunchOptions = {}): Promise<void> {
     await this.launchWithFile(await buildJournalFile(seed, options.now), options);
+  }
+
+  /** Stops the page's timers an hour after the default launch time, so that no toast expires. */
+  async pauseClock(): Promise<void> {
+    await this.page.clock.pauseAt(addHours(`${DEFAULT_NOW}Z`, 1));
+  }
+
+  /** Jumps to `now`, in UTC, and fires the timers that fall due on the way. */
+  async advanceClockTo(now: string): Promise<void> {
+    await this.page.clock.pauseAt(`${now}Z`);
+    await this.page.clock.resume();
   }
 
   async openTab(name: 'month' | 'entries' | 'stats' | 'settings'): Promise<void> {

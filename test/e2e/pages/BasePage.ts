@@ -50,6 +50,14 @@ export class BasePage {
     await this.getButton(name).click();
   }
 
+  async pressDialogButton(name: string): Promise<void> {
+    await this.dialog.getByRole('button', { name, exact: true }).click();
+  }
+
+  async toggleCheckbox(name: string | RegExp): Promise<void> {
+    await this.getControl('checkbox', name).click();
+  }
+
   async selectOption(name: string | RegExp): Promise<void> {
     await this.getControl('radio', name).click();
   }

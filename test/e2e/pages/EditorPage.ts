@@ -6,6 +6,7 @@ export class EditorPage extends BasePage {
   readonly amount = this.getField(this.t('common.amount'));
   readonly note = this.getField(this.t('common.note'));
   readonly date = this.getPicker(this.t('common.date'));
+  readonly errors = this.page.getByRole('alert');
   readonly suggestions = this.getControl('group', this.t('entry.recent')).getByRole('button');
 
   openEditor = () => this.pressButton(this.t('entry.add'));
@@ -21,6 +22,10 @@ export class EditorPage extends BasePage {
   async addExpense(fields: ExpenseFields): Promise<void> {
     await this.openEditor();
     await this.fillExpense(fields);
+    await this.saveAndClose();
+  }
+
+  async saveAndClose(): Promise<void> {
     await this.pressSave();
     await this.amount.waitFor({ state: 'detached' });
   }

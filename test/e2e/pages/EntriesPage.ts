@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
 import { BasePage } from './BasePage';
 
@@ -6,11 +6,38 @@ export class EntriesPage extends BasePage {
   readonly list = this.getTestId('entry-list');
   readonly rows = this.getTestId('entry-row');
   readonly dayHeaders = this.page.getByRole('heading').and(this.getTestId('day-header'));
+  /** A copy of a day header, hidden from screen readers. */
+  readonly stickyHeader = this.filterActive(
+    this.page.locator('[aria-hidden=true]').getByTestId('day-header'),
+  );
   readonly search = this.getField(this.t('entries.search'));
   readonly matchSummary = this.getTestId('match-summary');
 
   openFilters = () => this.pressButton(new RegExp(`^${this.t('filters.title')}( ·|$)`));
   applyFilters = () => this.pressButton(this.t('filters.apply'));
+
+  getRow(note: string): Locator {
+    return this.rows.filter({ has: this.page.getByText(note, { exact: true }) });
+  }
+
+  /** Scrolls down one screen at a time until the row with `note` is mounted, then centers it. */
+  async scrollToRow(note: string): Promise<void> {
+    const row = this.getRow(note);
+    const scrollUnlessMounted = async () => {
+      if (await row.isVisible()) return true;
+      // Rows mount after the scroll event, so scrolling past a blank screen could skip `row`.
+      await this.list.evaluate((list) => {
+        const { top, bottom } = list.getBoundingClientRect();
+        const isRendered = [...list.querySelectorAll('[data-testid=entry-row]')].some(
+          (element) => element.getBoundingClientRect().top > (top + 3 * bottom) / 4,
+        );
+        if (isRendered) list.scrollTop += list.clientHeight;
+      });
+      return false;
+    };
+    await expect.poll(scrollUnlessMounted, { intervals: [20], timeout: 60_000 }).toBe(true);
+    await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  }
 
   async swipeLeft(row: Locator): Promise<void> {
     await row.hover();

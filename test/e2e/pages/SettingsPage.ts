@@ -9,6 +9,11 @@ export class SettingsPage extends BasePage {
   /** A row's accessible name is its title followed by its value, if it has one. */
   openRow = (title: string) => this.pressButton(new RegExp(`^${title}( |$)`));
 
+  async selectRowOption(title: string, optionName: string | RegExp): Promise<void> {
+    await this.openRow(title);
+    await this.selectOption(optionName);
+  }
+
   async downloadFile(buttonName: string) {
     const pendingDownload = this.page.waitForEvent('download');
     await this.pressButton(buttonName);
