@@ -2,6 +2,8 @@ import { JournalError } from '@/lib/kakeibo/errors';
 import type { SqlConnection } from '@/lib/ports';
 
 const BUSY_TIMEOUT_MS = 1000;
+/** An upper bound. The default of 2 MB cannot hold the tag link index of a large journal. */
+const PAGE_CACHE_KILOBYTES = 16_000;
 
 /** Returns the first column of the first row, or 0 with no rows. */
 export async function queryNumber(connection: SqlConnection, sql: string): Promise<number> {
@@ -15,6 +17,10 @@ export async function queryText(connection: SqlConnection, sql: string): Promise
   return String(rows[0]?.[0] ?? '');
 }
 
+export function configurePageCache(connection: SqlConnection): Promise<void> {
+  return connection.executeScript(`pragma cache_size = -${PAGE_CACHE_KILOBYTES}`);
+}
+
 /** Writes to the file header, so call it only after the file is identified as a journal. */
 export async function configureConnection(connection: SqlConnection): Promise<void> {
   await connection.executeScript(`
@@ -24,6 +30,7 @@ export async function configureConnection(connection: SqlConnection): Promise<vo
     pragma secure_delete = on;
     pragma foreign_keys = on;
   `);
+  await configurePageCache(connection);
 }
 
 export async function checkpointWal(connection: SqlConnection): Promise<void> {

@@ -4,7 +4,7 @@ import type { RestoreSource, SqlConnection } from '@/lib/ports';
 import type { StorageContext } from './context';
 import { assertValidHeader } from './headerValidation';
 import { applyMigrations, readSchemaVersion } from './migrate';
-import { queryText } from './pragmas';
+import { configurePageCache, queryText } from './pragmas';
 import { assertValidRows } from './rowValidation';
 
 async function serializeSchema(connection: SqlConnection): Promise<string> {
@@ -54,6 +54,7 @@ export async function runWithValidatedCopy<Connection extends SqlConnection, Res
     // SQLite's recommended settings for a file of unknown origin.
     await copy.executeScript('pragma trusted_schema = off; pragma cell_size_check = on');
     await assertExpectedSchema(context, copy);
+    await configurePageCache(copy);
     await assertIntegrity(copy);
     await applyMigrations(copy, context.migrations);
     await assertValidRows(copy);
