@@ -4,6 +4,16 @@ import type { SqlConnection } from '@/lib/ports';
 
 export type Orm = SqliteRemoteDatabase;
 
+type PreparedSelect = { values(parameters: Record<string, unknown>): Promise<unknown[][]> };
+
+/** Returns positional rows. On hot paths Drizzle's row mapping costs more than the query itself. */
+export function selectRows<Row extends unknown[]>(
+  query: PreparedSelect,
+  parameters: Record<string, unknown> = {},
+): Promise<Row[]> {
+  return query.values(parameters) as Promise<Row[]>;
+}
+
 /** Uses the proxy driver: Drizzle's Expo driver is synchronous and blocks the JS thread. */
 export function createOrm(connection: SqlConnection): Orm {
   return drizzle(

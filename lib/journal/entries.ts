@@ -53,7 +53,8 @@ export function saveEntry(
 
     const months = listEntryMonths(previousEntry, entry);
     const reopenedMonths = await ensureMonthsOpen(repository, months, { reopenMonths, timestamp });
-    await repository.saveEntry(entry);
+    if (previousEntry) await repository.saveEntry(entry);
+    else await repository.insertEntries([entry]);
     return {
       entryId: entry.id,
       previousEntry,

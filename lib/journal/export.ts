@@ -1,8 +1,8 @@
 import { ALL_DATES, type DateRange } from '@/lib/kakeibo/calendar';
 import { BATCH_SIZE, yieldToEventLoop } from '@/lib/kakeibo/csv/batches';
-import { formatEntriesCsv } from '@/lib/kakeibo/csv/exportFormat';
-import type { Entry } from '@/lib/kakeibo/entry';
-import type { FileLocation, JournalServices, Repository } from '@/lib/ports';
+import { createEntryFormatter, formatCsvHeader } from '@/lib/kakeibo/csv/exportFormat';
+import type { EntryInput } from '@/lib/kakeibo/entry';
+import type { EntryCursor, FileLocation, JournalServices, Repository } from '@/lib/ports';
 
 import { getToday, type Journal } from './journal';
 
@@ -10,32 +10,35 @@ const CSV_MIME_TYPE = 'text/csv';
 // Android's share sheet lists only the apps that accept the type, and few declare SQLite's.
 export const DATABASE_MIME_TYPE = 'application/octet-stream';
 
-/** Lists entries oldest first. Reads by page, because mapping every row at once blocks the UI. */
-export async function listEntriesInBatches(
+/** Reads `range` oldest first in non-empty batches, because mapping every row at once blocks the UI. */
+export async function forEachEntryBatch(
   repository: Repository,
   range: DateRange,
-): Promise<Entry[]> {
-  let page = await repository.searchEntries(range, BATCH_SIZE);
-  const entries = [...page];
-  while (page.length === BATCH_SIZE) {
-    await yieldToEventLoop();
-    page = await repository.searchEntries({ from: range.from }, BATCH_SIZE, page.at(-1));
-    entries.push(...page);
-  }
-  return entries.reverse();
+  processBatch: (entries: EntryInput[]) => void,
+): Promise<void> {
+  let cursor: EntryCursor | undefined;
+  do {
+    if (cursor) await yieldToEventLoop();
+    const { entries, nextCursor } = await repository.listEntries(range, BATCH_SIZE, cursor);
+    if (entries.length > 0) processBatch(entries);
+    cursor = nextCursor;
+  } while (cursor);
+}
+
+async function readCsvText(repository: Repository): Promise<string> {
+  const tags = await repository.listTags();
+  const formatEntries = createEntryFormatter(tags, await repository.getSettings());
+  const chunks = [formatCsvHeader()];
+  await forEachEntryBatch(repository, ALL_DATES, (entries) => chunks.push(formatEntries(entries)));
+  return chunks.join('');
 }
 
 export async function exportCsv(journal: Journal): Promise<void> {
-  const { settings, tags, entries } = await journal.database.runRead(async (repository) => ({
-    settings: await repository.getSettings(),
-    tags: await repository.listTags(),
-    entries: await listEntriesInBatches(repository, ALL_DATES),
-  }));
   const file: FileLocation = {
     directory: 'exports',
     name: `misoka-entries-${getToday(journal)}.csv`,
   };
-  await journal.files.writeText(file, await formatEntriesCsv(entries, tags, settings));
+  await journal.files.writeText(file, await journal.database.runRead(readCsvText));
   await journal.sharer.shareFile(file, CSV_MIME_TYPE);
 }
 

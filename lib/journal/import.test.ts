@@ -4,7 +4,7 @@ import path from 'node:path';
 import { assignColumnRole, listMissingRoles } from '@/lib/kakeibo/csv/columns';
 import { MAX_CSV_BYTE_COUNT } from '@/lib/kakeibo/csv/table';
 import { parseValues } from '@/lib/kakeibo/csv/values';
-import { analyzeContents, pickContents, previewContents } from '@/test/fixtures/csv/importSteps';
+import { analyzeContents, pickContents, previewContents } from '@/test/support/importSteps';
 import { openTestJournal } from '@/test/support/testJournal';
 
 import { changeCurrency } from './currency';

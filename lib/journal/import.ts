@@ -11,8 +11,10 @@ import {
   type TableResult,
 } from '@/lib/kakeibo/csv/table';
 import type { ParsedFile } from '@/lib/kakeibo/csv/values';
+import type { EntryInput } from '@/lib/kakeibo/entry';
+import type { Repository } from '@/lib/ports';
 
-import { listEntriesInBatches } from './export';
+import { forEachEntryBatch } from './export';
 import { getToday, type Journal } from './journal';
 import { getSettings } from './settings';
 
@@ -57,6 +59,15 @@ function getFileDateRange({ rows }: ParsedFile): DateRange {
   return range;
 }
 
+async function listEntriesInBatches(
+  repository: Repository,
+  range: DateRange,
+): Promise<EntryInput[]> {
+  const entries: EntryInput[] = [];
+  await forEachEntryBatch(repository, range, (batch) => entries.push(...batch));
+  return entries;
+}
+
 export async function previewImport(
   journal: Journal,
   file: ParsedFile,
@@ -67,7 +78,7 @@ export async function previewImport(
     entries: await listEntriesInBatches(repository, range),
     plans: await repository.listPlans(getMonthOf(range.from), getMonthOf(range.to)),
     storedDecimals: (await repository.getSettings()).storedDecimals,
-    entryCount: (await repository.sumEntries({})).entryCount,
+    entryCount: await repository.countEntries(),
   }));
   return buildPreview(file, categories, contents);
 }

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { shiftDay } from '@/lib/kakeibo/calendar';
 import { CATEGORIES } from '@/lib/kakeibo/category';
 import { deselectClosedMonths, sumSelection } from '@/lib/kakeibo/csv/preview';
-import { importContents, listEntryValues, previewContents } from '@/test/fixtures/csv/importSteps';
+import { importContents, listEntryValues, previewContents } from '@/test/support/importSteps';
 import { buildAnswers, buildExpense, buildPlan } from '@/test/support/builders';
 import { getJournalPath } from '@/test/support/nodeSqlDriver';
 import { dumpTables, openTestJournal } from '@/test/support/testJournal';

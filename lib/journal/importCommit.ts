@@ -37,7 +37,7 @@ class RollbackError extends Error {
 
 async function isPreviewStale(repository: Repository, preview: ImportPreview): Promise<boolean> {
   const { currencyCode } = await repository.getSettings();
-  const { entryCount } = await repository.sumEntries({});
+  const entryCount = await repository.countEntries();
   return (
     currencyCode !== preview.denomination.currencyCode || entryCount !== preview.journalEntryCount
   );

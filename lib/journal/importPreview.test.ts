@@ -1,5 +1,5 @@
 import { sumSelection } from '@/lib/kakeibo/csv/preview';
-import { importContents, previewContents } from '@/test/fixtures/csv/importSteps';
+import { importContents, previewContents } from '@/test/support/importSteps';
 import { buildPlan } from '@/test/support/builders';
 import { openTestJournal } from '@/test/support/testJournal';
 

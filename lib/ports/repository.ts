@@ -1,6 +1,6 @@
 import type { DateRange, Month } from '@/lib/kakeibo/calendar';
 import type { DecimalCount } from '@/lib/kakeibo/currencies';
-import type { Entry } from '@/lib/kakeibo/entry';
+import type { Entry, EntryInput } from '@/lib/kakeibo/entry';
 import type { EntryFilter } from '@/lib/kakeibo/entryFilter';
 import type { MonthPlan, MonthStatus } from '@/lib/kakeibo/plan';
 import type { Reflection } from '@/lib/kakeibo/reflection';
@@ -46,11 +46,18 @@ export interface TagRepository {
 /** The sort key of the last entry on a page. */
 export type EntryCursor = Pick<Entry, 'date' | 'createdAt' | 'id'>;
 
+export type EntryBatch = {
+  entries: EntryInput[];
+  /** undefined when the batch has fewer entries than its limit. */
+  nextCursor: EntryCursor | undefined;
+};
+
 /** An entry is read and written together with its tag links. */
 export interface EntryRepository {
   getEntry(entryId: string): Promise<Entry | null>;
-  /** Lists every entry in `range`, oldest first. */
-  listEntries(range: DateRange): Promise<Entry[]>;
+  countEntries(): Promise<number>;
+  /** Lists up to `limit` entries in `range`, oldest first, without their ids and timestamps. */
+  listEntries(range: DateRange, limit: number, cursor?: EntryCursor): Promise<EntryBatch>;
   /** Lists up to `limit` matching entries, newest first, starting after `cursor`. */
   searchEntries(filter: EntryFilter, limit: number, cursor?: EntryCursor): Promise<Entry[]>;
   /** Returns the dates of the oldest and newest entries, or null with no entries. */

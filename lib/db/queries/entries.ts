@@ -1,65 +1,77 @@
-import { between, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Entry } from '@/lib/kakeibo/entry';
 import { foldForSearch } from '@/lib/kakeibo/text';
-import type { EntryRepository } from '@/lib/ports';
+import type { EntryCursor, EntryRepository } from '@/lib/ports';
 
 import type { Orm } from '../orm';
 import { entries, entryTags } from '../schema';
-import { cacheByConditions, getFilterParameters } from './entryConditions';
+import { prepareBatchInsert } from './batchInsert';
+import { createFilterResolver, prepareFilteredList } from './entryConditions';
+import {
+  SELECT_ENTRY_ROWS,
+  SELECT_INPUT_ROWS,
+  toEntry,
+  toEntryInput,
+  type EntryRow,
+  type InputRow,
+} from './entryRows';
+import { prepareJsonList } from './jsonList';
 
-const { foldedNote, ...storedColumns } = getTableColumns(entries);
-const ENTRY_COLUMNS = {
-  ...storedColumns,
-  tagIds: sql`(
-    select json_group_array(${entryTags.tagId}) from ${entryTags}
-    where ${entryTags.entryId} = ${entries.id})`.mapWith((json): string[] => JSON.parse(json)),
-};
+// SQLite recompiles a statement on every run when its LIMIT is a bare parameter.
+const ROW_LIMIT = sql`cast(${sql.placeholder('limit')} as integer)`;
+
+const OLDEST_FIRST_AFTER_CURSOR = sql`
+  where (${entries.date}, ${entries.createdAt}, ${entries.id})
+      > (${sql.placeholder('date')}, ${sql.placeholder('createdAt')}, ${sql.placeholder('id')})
+    and ${entries.date} <= ${sql.placeholder('to')}
+  order by ${entries.date}, ${entries.createdAt}, ${entries.id}`;
 
 export function createEntryQueries(orm: Orm): EntryRepository {
+  const resolveFilter = createFilterResolver(orm);
   const hasEntryId = eq(entries.id, sql.placeholder('entryId'));
-  const selectEntry = orm.select(ENTRY_COLUMNS).from(entries).where(hasEntryId).prepare();
-  const deleteEntryRow = orm.delete(entries).where(hasEntryId).prepare();
-  const getPageQuery = cacheByConditions((condition) =>
-    orm
-      .select(ENTRY_COLUMNS)
-      .from(entries)
-      .where(condition)
-      .orderBy(desc(entries.date), desc(entries.createdAt), desc(entries.id))
-      .limit(sql.placeholder('limit'))
-      .prepare(),
+  const selectEntry = prepareJsonList<EntryRow>(orm, sql`${SELECT_ENTRY_ROWS} where ${hasEntryId}`);
+  const selectPage = prepareFilteredList<EntryRow>(
+    orm,
+    (condition) => sql`${SELECT_ENTRY_ROWS} where ${condition}
+        order by ${entries.date} desc, ${entries.createdAt} desc, ${entries.id} desc
+        limit ${ROW_LIMIT}`,
   );
+  const selectBatch = prepareJsonList<InputRow>(
+    orm,
+    sql`${SELECT_INPUT_ROWS} ${OLDEST_FIRST_AFTER_CURSOR} limit ${ROW_LIMIT}`,
+  );
+  const selectBatchEnd = prepareJsonList<EntryCursor>(
+    orm,
+    sql`select json_object('date', date, 'createdAt', created_at, 'id', id) as item
+      from ${entries} ${OLDEST_FIRST_AFTER_CURSOR} limit 1 offset ${ROW_LIMIT} - 1`,
+  );
+  const deleteEntryRow = orm.delete(entries).where(hasEntryId).prepare();
+  const insertEntryRows = prepareBatchInsert(orm, entries);
+  const insertLinkRows = prepareBatchInsert(orm, entryTags);
 
   /** The foreign key cascades to the entry's tag links. */
   async function deleteEntry(entryId: string): Promise<void> {
     await deleteEntryRow.run({ entryId });
   }
 
-  /** Binds all rows as one JSON parameter, so any batch is one statement per table. */
   async function insertEntries(newEntries: Entry[]): Promise<void> {
-    const entryRows = newEntries.map((entry) => [
-      entry.id,
-      entry.type,
-      entry.amountMinor,
-      entry.category,
-      entry.date,
-      entry.note,
-      foldForSearch(entry.note),
-      entry.createdAt,
-      entry.updatedAt,
-    ]);
-    await orm.run(sql`
-      insert into entries
-        (id, type, amount_minor, category, date, note, folded_note, created_at, updated_at)
-      select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4,
-        value ->> 5, value ->> 6, value ->> 7, value ->> 8
-      from json_each(${JSON.stringify(entryRows)})`);
-
-    const linkRows = newEntries.flatMap((entry) => entry.tagIds.map((tagId) => [entry.id, tagId]));
-    if (linkRows.length === 0) return;
-    await orm.run(sql`
-      insert into entry_tags (entry_id, tag_id)
-      select value ->> 0, value ->> 1 from json_each(${JSON.stringify(linkRows)})`);
+    await insertEntryRows(
+      newEntries.map((entry) => [
+        entry.id,
+        entry.type,
+        entry.amountMinor,
+        entry.category,
+        entry.date,
+        entry.note,
+        foldForSearch(entry.note),
+        entry.createdAt,
+        entry.updatedAt,
+      ]),
+    );
+    await insertLinkRows(
+      newEntries.flatMap((entry) => entry.tagIds.map((tagId) => [entry.id, tagId])),
+    );
   }
 
   return {
@@ -72,20 +84,24 @@ export function createEntryQueries(orm: Orm): EntryRepository {
     },
 
     async getEntry(entryId) {
-      return (await selectEntry.get({ entryId })) ?? null;
+      const [row] = await selectEntry({ entryId });
+      return row ? toEntry(row) : null;
     },
 
-    listEntries: ({ from, to }) =>
-      orm
-        .select(ENTRY_COLUMNS)
-        .from(entries)
-        .where(between(entries.date, from, to))
-        .orderBy(entries.date, entries.createdAt, entries.id)
-        .all(),
+    countEntries: async () => orm.$count(entries),
 
-    searchEntries(filter, limit, cursor) {
-      const parameters = getFilterParameters(filter, cursor);
-      return getPageQuery(parameters).all({ ...parameters, limit });
+    async listEntries({ from, to }, limit, cursor) {
+      // The empty strings sort before every entry of the first day.
+      const parameters = { date: from, createdAt: '', id: '', ...cursor, to, limit };
+      const rows = await selectBatch(parameters);
+      const [nextCursor] = rows.length === limit ? await selectBatchEnd(parameters) : [];
+      return { entries: rows.map(toEntryInput), nextCursor };
+    },
+
+    async searchEntries(filter, limit, cursor) {
+      const parameters = await resolveFilter(filter, limit, cursor);
+      const rows = await selectPage(parameters);
+      return rows.map(toEntry);
     },
 
     async getEntryDateRange() {

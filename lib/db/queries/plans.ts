@@ -1,39 +1,53 @@
-import { and, between, desc, eq, getTableColumns, lt, ne, sql } from 'drizzle-orm';
+import { and, between, desc, eq, lt, ne, sql } from 'drizzle-orm';
 
 import type { Month } from '@/lib/kakeibo/calendar';
 import { CATEGORIES, mapCategories } from '@/lib/kakeibo/category';
 import type { MonthPlan } from '@/lib/kakeibo/plan';
 import type { IdGenerator, PlanRepository } from '@/lib/ports';
 
-import type { Orm } from '../orm';
+import { selectRows, type Orm } from '../orm';
 import { categoryLimits, monthPlans, PLAN_LINE_KINDS, planLines } from '../schema';
 
 const LINE_FIELDS = { income: 'incomeLines', fixed: 'fixedLines' } as const;
 
+function selectLinesJson(kind: keyof typeof LINE_FIELDS) {
+  return sql`json((
+    select json_group_array(json_object('label', label, 'amountMinor', amount_minor)) from (
+      select label, amount_minor from plan_lines
+      where month_id = month_plans.id and kind = ${kind} order by sort_order)))`.inlineParams();
+}
+
+/** A whole `MonthPlan`, so that reading plans takes one query instead of one per table. */
+const PLAN_JSON = sql`json_object(
+  'id', id, 'month', month, 'status', status, 'createdAt', created_at, 'updatedAt', updated_at,
+  'savingsGoalMinor', savings_goal_minor, 'savingsPurpose', savings_purpose,
+  'promises', json(promises),
+  'incomeLines', ${selectLinesJson('income')},
+  'fixedLines', ${selectLinesJson('fixed')},
+  'limits', json((
+    select json_group_object(category, limit_minor) from category_limits
+    where month_id = month_plans.id)))`;
+
+function toPlan([json]: [string]): MonthPlan {
+  const plan: MonthPlan = JSON.parse(json);
+  // A restored file may have no row for a category.
+  plan.limits = mapCategories((category) => plan.limits[category] ?? null);
+  return plan;
+}
+
 export function createPlanQueries(orm: Orm, ids: IdGenerator): PlanRepository {
-  const isInMonths = between(
-    monthPlans.month,
-    sql.placeholder('firstMonth'),
-    sql.placeholder('lastMonth'),
-  );
   const selectPlans = orm
-    .select()
+    .select({ json: PLAN_JSON })
     .from(monthPlans)
-    .where(isInMonths)
+    .where(between(monthPlans.month, sql.placeholder('firstMonth'), sql.placeholder('lastMonth')))
     .orderBy(monthPlans.month)
     .prepare();
-  const selectLines = orm
-    .select(getTableColumns(planLines))
+  const selectPreviousPlan = orm
+    .select({ json: PLAN_JSON })
     .from(monthPlans)
-    .innerJoin(planLines, eq(planLines.monthId, monthPlans.id))
-    .where(isInMonths)
-    .orderBy(monthPlans.month, planLines.sortOrder)
-    .prepare();
-  const selectLimits = orm
-    .select(getTableColumns(categoryLimits))
-    .from(monthPlans)
-    .innerJoin(categoryLimits, eq(categoryLimits.monthId, monthPlans.id))
-    .where(isInMonths)
+    .where(and(lt(monthPlans.month, sql.placeholder('month')), ne(monthPlans.status, 'draft')))
+    .orderBy(desc(monthPlans.month))
+    .limit(1)
     .prepare();
   const selectStatus = orm
     .select({ status: monthPlans.status })
@@ -48,20 +62,7 @@ export function createPlanQueries(orm: Orm, ids: IdGenerator): PlanRepository {
     .prepare();
 
   async function listPlans(firstMonth: Month, lastMonth: Month): Promise<MonthPlan[]> {
-    const months = { firstMonth, lastMonth };
-    const plansById = new Map<string, MonthPlan>();
-    for (const row of await selectPlans.all(months)) {
-      const limits = mapCategories(() => null);
-      plansById.set(row.id, { ...row, incomeLines: [], fixedLines: [], limits });
-    }
-    for (const { monthId, kind, label, amountMinor } of await selectLines.all(months)) {
-      plansById.get(monthId)?.[LINE_FIELDS[kind]].push({ label, amountMinor });
-    }
-    for (const { monthId, category, limitMinor } of await selectLimits.all(months)) {
-      const plan = plansById.get(monthId);
-      if (plan) plan.limits[category] = limitMinor;
-    }
-    return [...plansById.values()];
+    return (await selectRows<[string]>(selectPlans, { firstMonth, lastMonth })).map(toPlan);
   }
 
   async function getPlan(month: Month): Promise<MonthPlan | null> {
@@ -84,14 +85,8 @@ export function createPlanQueries(orm: Orm, ids: IdGenerator): PlanRepository {
     },
 
     async getPreviousPlan(month) {
-      const row = await orm
-        .select({ month: monthPlans.month })
-        .from(monthPlans)
-        .where(and(lt(monthPlans.month, month), ne(monthPlans.status, 'draft')))
-        .orderBy(desc(monthPlans.month))
-        .limit(1)
-        .get();
-      return row ? getPlan(row.month) : null;
+      const [row] = await selectRows<[string]>(selectPreviousPlan, { month });
+      return row ? toPlan(row) : null;
     },
 
     async savePlan(plan) {

@@ -1,4 +1,4 @@
-import { between, eq, getTableColumns } from 'drizzle-orm';
+import { between, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { ReflectionRepository } from '@/lib/ports';
 
@@ -6,22 +6,23 @@ import type { Orm } from '../orm';
 import { monthPlans, reflections } from '../schema';
 
 export function createReflectionQueries(orm: Orm): ReflectionRepository {
+  const selectReflections = orm
+    .select(getTableColumns(reflections))
+    .from(monthPlans)
+    .innerJoin(reflections, eq(reflections.monthId, monthPlans.id))
+    .where(between(monthPlans.month, sql.placeholder('firstMonth'), sql.placeholder('lastMonth')))
+    .prepare();
+  const selectReflection = orm
+    .select()
+    .from(reflections)
+    .where(eq(reflections.monthId, sql.placeholder('monthId')))
+    .prepare();
+
   return {
-    listReflections: (firstMonth, lastMonth) =>
-      orm
-        .select(getTableColumns(reflections))
-        .from(monthPlans)
-        .innerJoin(reflections, eq(reflections.monthId, monthPlans.id))
-        .where(between(monthPlans.month, firstMonth, lastMonth))
-        .all(),
+    listReflections: (firstMonth, lastMonth) => selectReflections.all({ firstMonth, lastMonth }),
 
     async getReflection(monthId) {
-      const row = await orm
-        .select()
-        .from(reflections)
-        .where(eq(reflections.monthId, monthId))
-        .get();
-      return row ?? null;
+      return (await selectReflection.get({ monthId })) ?? null;
     },
 
     async saveReflection(reflection) {

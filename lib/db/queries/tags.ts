@@ -1,22 +1,30 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { getTagNameKey } from '@/lib/kakeibo/tag';
 import { foldForSearch } from '@/lib/kakeibo/text';
 import type { TagRepository } from '@/lib/ports';
 
-import type { Orm } from '../orm';
+import { selectRows, type Orm } from '../orm';
 import { entryTags, tags } from '../schema';
 
+type TagRow = [id: string, name: string, emoji: string, createdAt: string];
+
 export function createTagQueries(orm: Orm): TagRepository {
-  const { nameKey, ...tagColumns } = getTableColumns(tags);
-  const selectTags = orm.select(tagColumns).from(tags).orderBy(nameKey).prepare();
+  const selectTags = orm
+    .select({ id: tags.id, name: tags.name, emoji: tags.emoji, createdAt: tags.createdAt })
+    .from(tags)
+    .orderBy(tags.nameKey)
+    .prepare();
 
   return {
     async listTags() {
       // SQLite's byte order would put "école" after "zoo".
-      const rows = await selectTags.all();
+      const rows = await selectRows<TagRow>(selectTags);
       return rows
-        .map((tag) => ({ tag, sortKey: foldForSearch(tag.name) }))
+        .map(([id, name, emoji, createdAt]) => ({
+          tag: { id, name, emoji, createdAt },
+          sortKey: foldForSearch(name),
+        }))
         .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
         .map(({ tag }) => tag);
     },

@@ -1,35 +1,58 @@
-import { between, count, eq, sql, type SQL } from 'drizzle-orm';
+import { between, eq, sql, type SQL } from 'drizzle-orm';
 
-import { mapCategories } from '@/lib/kakeibo/category';
+import type { DayTotals, EntryTotals } from '@/lib/kakeibo/totals';
 import type { TotalsRepository } from '@/lib/ports';
 
-import type { Orm } from '../orm';
+import { selectRows, type Orm } from '../orm';
 import { entries, entryTags } from '../schema';
-import { cacheByConditions, getFilterParameters } from './entryConditions';
+import { createFilterResolver, prepareFilteredList } from './entryConditions';
 
 function sumAmountsWhere(condition: SQL) {
-  return sql<number>`coalesce(sum(${entries.amountMinor}) filter (where ${condition}), 0)`;
+  return sql`coalesce(sum(${entries.amountMinor}) filter (where ${condition}), 0)`;
 }
 
 // Filtered sums read the index once, where GROUP BY category would sort every row.
-const TOTALS_COLUMNS = {
-  entryCount: count(),
-  incomeMinor: sumAmountsWhere(eq(entries.type, 'income')),
-  spentByCategory: mapCategories((category) => sumAmountsWhere(eq(entries.category, category))),
-};
+const TOTALS_COLUMNS = sql`count(*),
+  ${sumAmountsWhere(eq(entries.type, 'income'))},
+  ${sumAmountsWhere(eq(entries.category, 'needs'))},
+  ${sumAmountsWhere(eq(entries.category, 'wants'))},
+  ${sumAmountsWhere(eq(entries.category, 'culture'))},
+  ${sumAmountsWhere(eq(entries.category, 'unexpected'))}`.inlineParams();
+
+type TotalsRow = [
+  entryCount: number,
+  incomeMinor: number,
+  needs: number,
+  wants: number,
+  culture: number,
+  unexpected: number,
+];
+type DayTotalsRow = [...TotalsRow, date: string];
+
+function toTotals(row: TotalsRow | DayTotalsRow): EntryTotals {
+  return {
+    entryCount: row[0],
+    incomeMinor: row[1],
+    spentByCategory: { needs: row[2], wants: row[3], culture: row[4], unexpected: row[5] },
+  };
+}
+
+function toDayTotals(row: DayTotalsRow): DayTotals {
+  const { entryCount, incomeMinor, spentByCategory } = toTotals(row);
+  return { date: row[6], entryCount, incomeMinor, spentByCategory };
+}
 
 export function createTotalsQueries(orm: Orm): TotalsRepository {
-  const getTotalsQuery = cacheByConditions((condition) =>
-    orm.select(TOTALS_COLUMNS).from(entries).where(condition).prepare(),
+  const resolveFilter = createFilterResolver(orm);
+  const selectTotals = prepareFilteredList<TotalsRow>(
+    orm,
+    (condition) =>
+      sql`select json_array(${TOTALS_COLUMNS}) as item from ${entries} where ${condition}`,
   );
-  const getDayTotalsQuery = cacheByConditions((condition) =>
-    orm
-      .select({ date: entries.date, ...TOTALS_COLUMNS })
-      .from(entries)
-      .where(condition)
-      .groupBy(entries.date)
-      .orderBy(entries.date)
-      .prepare(),
+  const selectDayTotals = prepareFilteredList<DayTotalsRow>(
+    orm,
+    (condition) => sql`select json_array(${TOTALS_COLUMNS}, ${entries.date}) as item from ${entries}
+        where ${condition} group by ${entries.date} order by ${entries.date}`,
   );
   const selectTagTotals = orm
     .select({ tagId: entryTags.tagId, spentMinor: sql<number>`sum(${entries.amountMinor})` })
@@ -44,17 +67,21 @@ export function createTotalsQueries(orm: Orm): TotalsRepository {
 
   return {
     async sumEntries(filter) {
-      const parameters = getFilterParameters(filter);
-      const totals = await getTotalsQuery(parameters).get(parameters);
-      if (!totals) throw new Error('An aggregate query without GROUP BY returned no row');
-      return totals;
+      const parameters = await resolveFilter(filter);
+      const [row] = await selectTotals(parameters);
+      if (!row) throw new Error('An aggregate query without GROUP BY returned no row');
+      return toTotals(row);
     },
 
-    sumEntriesByDay(filter) {
-      const parameters = getFilterParameters(filter);
-      return getDayTotalsQuery(parameters).all(parameters);
+    async sumEntriesByDay(filter) {
+      const parameters = await resolveFilter(filter);
+      const rows = await selectDayTotals(parameters);
+      return rows.map(toDayTotals);
     },
 
-    sumExpensesByTag: (range) => selectTagTotals.all(range),
+    async sumExpensesByTag(range) {
+      const rows = await selectRows<[tagId: string, spentMinor: number]>(selectTagTotals, range);
+      return rows.map(([tagId, spentMinor]) => ({ tagId, spentMinor }));
+    },
   };
 }

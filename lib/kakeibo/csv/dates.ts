@@ -52,6 +52,7 @@ function buildDay(year: string, month: string, dayOfMonth: string): Day | null {
 
 /** `order` applies only where neither a leading four-digit year nor a month name settles it. */
 export function parseDateCell(text: string, order: DateOrder): Day | null {
+  if (isValidDay(text)) return text;
   const parts = foldForSearch(stripTime(text))
     .replace(WEEKDAY, '')
     .replace(ORDINAL_SUFFIX, '$1')

@@ -1,9 +1,8 @@
 import Papa from 'papaparse';
 
-import type { Entry } from '../entry';
+import type { EntryInput } from '../entry';
 import { formatPlainAmount, type Denomination } from '../money';
 import { TAG_SEPARATOR, type Tag } from '../tag';
-import { forEachBatch } from './batches';
 
 export const EXPORT_HEADER = ['date', 'type', 'category', 'amount', 'currency', 'tags', 'note'];
 
@@ -18,16 +17,22 @@ export function unescapeFormula(text: string): string {
 }
 
 function formatRows(rows: string[][]): string {
-  return Papa.unparse(rows, { newline: LINE_END, escapeFormulae: FORMULA_PREFIX }) + LINE_END;
+  const text = Papa.unparse(rows, { newline: LINE_END, escapeFormulae: FORMULA_PREFIX });
+  // Unlike +, join returns a flat string, so the fragments that Papa concatenated can be freed.
+  return [text, LINE_END].join('');
 }
 
-export async function formatEntriesCsv(
-  entries: readonly Entry[],
+export function formatCsvHeader(): string {
+  return BYTE_ORDER_MARK + formatRows([EXPORT_HEADER]);
+}
+
+/** Returns a function that formats one or more entries as CSV lines. */
+export function createEntryFormatter(
   tags: readonly Tag[],
   denomination: Denomination,
-): Promise<string> {
+): (entries: readonly EntryInput[]) => string {
   const tagNamesById = new Map(tags.map((tag) => [tag.id, tag.name]));
-  const listFields = (entry: Entry) => [
+  const listFields = (entry: EntryInput) => [
     entry.date,
     entry.type,
     entry.category ?? '',
@@ -40,9 +45,5 @@ export async function formatEntriesCsv(
     entry.note,
   ];
 
-  const chunks = [BYTE_ORDER_MARK, formatRows([EXPORT_HEADER])];
-  await forEachBatch(entries, (batch) => {
-    chunks.push(formatRows(batch.map(listFields)));
-  });
-  return chunks.join('');
+  return (entries) => formatRows(entries.map(listFields));
 }

@@ -1,6 +1,6 @@
 import { getMonthOf, type Month } from '../calendar';
 import type { DecimalCount } from '../currencies';
-import type { Entry } from '../entry';
+import type { EntryInput } from '../entry';
 import { RESCALE_FACTOR, type Denomination } from '../money';
 import { isPlanFinished, type MonthPlan } from '../plan';
 import { forEachInBatches } from './batches';
@@ -12,7 +12,7 @@ import type { ParsedFile } from './values';
 
 /** What the journal holds. `entries` and `plans` need only cover the file's dates. */
 export type JournalContents = {
-  entries: Entry[];
+  entries: EntryInput[];
   plans: MonthPlan[];
   storedDecimals: DecimalCount;
   entryCount: number;

@@ -76,6 +76,9 @@ export async function parseValues(
 
   const format = applyAnswers(analysis.format, answers);
   const parseDate = memoizeByText((text) => parseDateCell(text, format.dateOrder));
+  const parseAmount = memoizeByText((text) =>
+    parseMagnitude(text, format.decimalSeparator, denomination),
+  );
   const readType = createTypeReader(records, format);
   const latestDate = getLatestEntryDate(analysis.today);
   const maxAmountMinor = isOwnExport ? MAX_STORED_AMOUNT_MINOR : getMaxNewAmountMinor(denomination);
@@ -87,7 +90,7 @@ export async function parseValues(
     if (date > latestDate) return { code: 'dateTooFarAhead', line, text: dateText };
 
     const { text, numberText } = record.amount;
-    const amountMinor = parseMagnitude(numberText, format.decimalSeparator, denomination);
+    const amountMinor = parseAmount(numberText);
     if (typeof amountMinor === 'string') return { code: amountMinor, line, text };
     if (amountMinor > maxAmountMinor) return { code: 'amountTooLarge', line, text };
     const { type, typeEvidence } = readType(record);
