@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './preview.css';
 
 import { createStorage } from '@/lib/db/storage';
 import { clock } from '@/lib/device/clock';
