@@ -2,6 +2,7 @@ import fs from 'node:fs';
 
 import BetterSqlite from 'better-sqlite3';
 
+import { BATCH_SIZE } from '@/lib/kakeibo/csv/batches';
 import { buildExpense, buildIncome } from '@/test/support/builders';
 import { getJournalPath } from '@/test/support/nodeSqlDriver';
 import { dumpTables, getLatestConnection, openTestJournal } from '@/test/support/testJournal';
@@ -75,6 +76,24 @@ describe('exportCsv', () => {
       await saveEntry(journal, buildExpense({ note }));
 
       expect(await exportText()).toContain(`,"'${note}"\r\n`);
+    },
+  );
+
+  test.each([0, BATCH_SIZE, BATCH_SIZE + 1])(
+    'writes each of %i entries with one date and timestamp exactly once',
+    async (entryCount) => {
+      const timestamp = '2027-01-15T12:00:00.000Z';
+      const ids = Array.from({ length: entryCount }, (_, index) => `id${index}`).sort();
+      const entries = ids.map((id) => ({
+        ...buildExpense({ note: id }),
+        id,
+        createdAt: timestamp,
+        updatedAt: timestamp,
+      }));
+      await journal.database.runTransaction((repository) => repository.insertEntries(entries));
+
+      const expectedLines = ids.map((id) => `2027-01-15,expense,needs,10.00,EUR,,${id}\r\n`);
+      expect(await exportText()).toBe(HEADER + expectedLines.join(''));
     },
   );
 

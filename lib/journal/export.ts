@@ -10,7 +10,7 @@ const CSV_MIME_TYPE = 'text/csv';
 // Android's share sheet lists only the apps that accept the type, and few declare SQLite's.
 export const DATABASE_MIME_TYPE = 'application/octet-stream';
 
-/** Reads `range` oldest first in non-empty batches, because mapping every row at once blocks the UI. */
+/** Reads oldest first in non-empty batches, because mapping every row at once blocks the UI. */
 export async function forEachEntryBatch(
   repository: Repository,
   range: DateRange,
