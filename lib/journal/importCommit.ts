@@ -1,5 +1,5 @@
 import { getMonthOf, type Month } from '@/lib/kakeibo/calendar';
-import { forEachBatch } from '@/lib/kakeibo/csv/batches';
+import { forEachBatch, forEachInBatches } from '@/lib/kakeibo/csv/batches';
 import type { ImportCandidate } from '@/lib/kakeibo/csv/candidates';
 import { rescaleAmount, type ImportPreview } from '@/lib/kakeibo/csv/preview';
 import type { DecimalCount } from '@/lib/kakeibo/currencies';
@@ -35,6 +35,29 @@ class RollbackError extends Error {
   }
 }
 
+/** The selected candidates, with their distinct months and tag names. */
+type SelectedRows = Pick<ImportPreview, 'candidates' | 'denomination'> & {
+  months: Month[];
+  tagNames: string[];
+};
+
+async function collectSelectedRows(
+  preview: ImportPreview,
+  selection: ReadonlySet<number>,
+): Promise<SelectedRows> {
+  const candidates: ImportCandidate[] = [];
+  const months = new Set<Month>();
+  const tagNames = new Set<string>();
+  await forEachInBatches(preview.candidates, (candidate) => {
+    if (!selection.has(candidate.line)) return;
+    candidates.push(candidate);
+    months.add(getMonthOf(candidate.date));
+    for (const name of candidate.tagNames) tagNames.add(name);
+  });
+  const { denomination } = preview;
+  return { candidates, denomination, months: [...months], tagNames: [...tagNames] };
+}
+
 async function isPreviewStale(repository: Repository, preview: ImportPreview): Promise<boolean> {
   const { currencyCode } = await repository.getSettings();
   const entryCount = await repository.countEntries();
@@ -60,18 +83,18 @@ async function ensureDecimals(
   return candidateDecimals;
 }
 
-/** Creates the tags that the journal lacks, and returns the id for every name in `candidates`. */
+/** Creates the tags that the journal lacks, and returns the id for every name in `tagNames`. */
 async function ensureTags(
   journal: Journal,
   repository: Repository,
-  candidates: ImportCandidate[],
+  tagNames: string[],
 ): Promise<Map<string, string>> {
   const existingTags = await repository.listTags();
   const idsByKey = new Map(existingTags.map((tag) => [getTagNameKey(tag.name), tag.id]));
   const idsByName = new Map<string, string>();
   const createdAt = getTimestamp(journal);
 
-  for (const name of new Set(candidates.flatMap(({ tagNames }) => tagNames))) {
+  for (const name of tagNames) {
     const key = getTagNameKey(name);
     let id = idsByKey.get(key);
     if (id === undefined) {
@@ -87,14 +110,13 @@ async function ensureTags(
 async function writeCandidates(
   journal: Journal,
   repository: Repository,
-  { candidates, denomination }: Pick<ImportPreview, 'candidates' | 'denomination'>,
+  { candidates, denomination, months, tagNames }: SelectedRows,
   { reopenMonths, onProgress, signal }: CommitOptions,
 ): Promise<ImportOutcome> {
   const timestamp = getTimestamp(journal);
-  const months = candidates.map(({ date }) => getMonthOf(date));
   const reopenedMonths = await ensureMonthsOpen(repository, months, { reopenMonths, timestamp });
   const storedDecimals = await ensureDecimals(repository, candidates, denomination.storedDecimals);
-  const tagIdsByName = await ensureTags(journal, repository, candidates);
+  const tagIdsByName = await ensureTags(journal, repository, tagNames);
 
   // A day's entries sort by createdAt. Rows are 1 ms apart and end now, before any later save.
   const firstCreatedTime = Date.parse(timestamp) - candidates.length + 1;
@@ -130,14 +152,15 @@ export async function commitImport(
   options: CommitOptions = {},
 ): Promise<ImportOutcome> {
   const { selection = preview.defaultSelection } = options;
-  const candidates = preview.candidates.filter(({ line }) => selection.has(line));
-  if (candidates.length === 0) return { status: 'imported', entryCount: 0, reopenedMonths: [] };
+  const rows = await collectSelectedRows(preview, selection);
+  if (rows.candidates.length === 0)
+    return { status: 'imported', entryCount: 0, reopenedMonths: [] };
 
   try {
     return await runWithSnapshot(journal, 'import', () =>
       commitChange(journal, async (repository) => {
         if (await isPreviewStale(repository, preview)) throw new RollbackError('stale');
-        return writeCandidates(journal, repository, { ...preview, candidates }, options);
+        return writeCandidates(journal, repository, rows, options);
       }),
     );
   } catch (error) {

@@ -66,6 +66,7 @@ export function createFilterResolver(orm: Orm) {
     cursor?: EntryCursor,
   ): Promise<FilterParameters> {
     const tagIds = serializeList(filter.tagIds);
+    // With no limit and no dates, a scan of the entries cannot stop early.
     const wouldScanJournal = limit === undefined && !filter.from && !filter.to;
     const startsFromTagLinks =
       tagIds !== undefined && (wouldScanJournal || (await areTagsRare(tagIds)));

@@ -15,6 +15,17 @@ export async function forEachBatch<Item>(
   }
 }
 
+export async function filterInBatches<Item>(
+  items: readonly Item[],
+  predicate: (item: Item) => boolean,
+): Promise<Item[]> {
+  const matches: Item[] = [];
+  await forEachBatch(items, (batch) => {
+    matches.push(...batch.filter(predicate));
+  });
+  return matches;
+}
+
 export function forEachInBatches<Item>(
   items: readonly Item[],
   processItem: (item: Item) => void,

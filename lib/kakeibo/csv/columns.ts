@@ -1,5 +1,6 @@
 import { isCurrencyLabel, splitAmountCell } from './amounts';
 import { isDateCell } from './dates';
+import { memoizeByText } from './memoize';
 import {
   containsTerm,
   findCategoryByName,
@@ -81,7 +82,9 @@ export function listMissingRoles(mapping: ColumnMapping): ('date' | 'amount')[] 
 }
 
 function matchesMostSamples({ samples }: CsvColumn, predicate: (text: string) => unknown): boolean {
-  return samples.length > 0 && samples.filter(predicate).length >= samples.length / 2;
+  return (
+    samples.length > 0 && samples.filter(memoizeByText(predicate)).length >= samples.length / 2
+  );
 }
 
 /** Rejects a misleading header: "Valuta" can be a value date, and "income" a boolean. */

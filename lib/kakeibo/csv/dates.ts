@@ -93,6 +93,8 @@ export type DateOrderEvidence = {
 export async function inferDateOrder(texts: readonly string[]): Promise<DateOrderEvidence> {
   const dates: { text: string; days: Map<DateOrder, Day | null> }[] = [];
   await forEachInBatches(texts, (text) => {
+    // An ISO date reads the same in every order, so it is no evidence.
+    if (isValidDay(text)) return;
     const days = new Map(DATE_ORDERS.map((order) => [order, parseDateCell(text, order)]));
     dates.push({ text, days });
   });

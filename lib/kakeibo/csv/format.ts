@@ -3,7 +3,7 @@ import { CATEGORIES } from '../category';
 import { getCurrency, type CurrencyCode } from '../currencies';
 import type { EntryType } from '../entry';
 import { findDecimalSeparator, isAmbiguousNumber, type DecimalSeparator } from './amounts';
-import { forEachInBatches } from './batches';
+import { filterInBatches, forEachInBatches } from './batches';
 import { inferDateOrder, parseDateCell, type DateOrder } from './dates';
 import { memoizeByText } from './memoize';
 import type { CsvRecord } from './records';
@@ -115,7 +115,8 @@ export async function inferFormat(
   const isKnownType = memoizeByText(
     (text) => findEntryType(text) !== null || TRANSFER_PATTERN.test(text),
   );
-  const untypedRecords = records.filter(
+  const untypedRecords = await filterInBatches(
+    records,
     ({ columnType, typeText }) => !columnType && !isKnownType(typeText),
   );
   // Signed amounts make the meaning of an unrecognized type value irrelevant.

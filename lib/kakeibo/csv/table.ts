@@ -47,7 +47,7 @@ function decodeUtf8(bytes: Uint8Array): string | null {
 }
 
 function isDataRow(cells: string[]): boolean {
-  return cells.some(isDateCell) && cells.some(isAmountCell);
+  return cells.length > 1 && cells.some(isDateCell) && cells.some(isAmountCell);
 }
 
 /** Returns the first of the items with the highest score. */

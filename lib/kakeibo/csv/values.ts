@@ -4,7 +4,7 @@ import { assertInput } from '../errors';
 import { getMaxNewAmountMinor, MAX_STORED_AMOUNT_MINOR, type Denomination } from '../money';
 import { parseMagnitude } from './amounts';
 import type { CsvAnalysis } from './analysis';
-import { forEachInBatches } from './batches';
+import { filterInBatches, forEachInBatches } from './batches';
 import { listFileCategories, type FileCategory } from './categories';
 import { parseDateCell } from './dates';
 import {
@@ -37,11 +37,14 @@ export type ParsedFile = {
   isOwnExport: boolean;
 };
 
-function createTypeReader(records: CsvRecord[], format: CsvFormat): (record: CsvRecord) => RowType {
+async function createTypeReader(
+  records: CsvRecord[],
+  format: CsvFormat,
+): Promise<(record: CsvRecord) => RowType> {
   const parseType = memoizeByText((text) => findTypeAnswer(format, text) ?? findEntryType(text));
   const findStatedType = (record: CsvRecord) => record.columnType ?? parseType(record.typeText);
   const isSigned = records.some(({ amount }) => amount.isNegative);
-  const expenses = records.filter((record) => findStatedType(record) === 'expense');
+  const expenses = await filterInBatches(records, (record) => findStatedType(record) === 'expense');
   const areExpensesNegative =
     expenses.filter(({ amount }) => amount.isNegative).length > expenses.length / 2;
 
@@ -79,7 +82,7 @@ export async function parseValues(
   const parseAmount = memoizeByText((text) =>
     parseMagnitude(text, format.decimalSeparator, denomination),
   );
-  const readType = createTypeReader(records, format);
+  const readType = await createTypeReader(records, format);
   const latestDate = getLatestEntryDate(analysis.today);
   const maxAmountMinor = isOwnExport ? MAX_STORED_AMOUNT_MINOR : getMaxNewAmountMinor(denomination);
 
