@@ -1,8 +1,13 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
+const phoneConfig = require('../metro.config');
+
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 config.watchFolders = [path.dirname(__dirname)];
+
+// The browser tests then run modules transformed with the phone's options.
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 
 module.exports = config;
