@@ -17,7 +17,7 @@ test.beforeEach(async ({ app }) => {
 });
 
 test('the calendar shows each day, and each week beside its share of the plan', async ({ app }) => {
-  await expect(app.getButton('Tue, Jan 5 · €12.50')).toBeVisible();
+  await expect(app.getButton('Tue, Jan 5 €12.50')).toBeVisible();
   await expect(app.getButton('Wed, Jan 6 · nothing spent')).toBeVisible();
   await expect(app.getButton('Sat, Jan 16')).toBeVisible();
   await expect(app.getTestId('week-total')).toHaveText([
@@ -37,5 +37,5 @@ test('a day shows its entries and adds one on that date', async ({ app }) => {
 
   await expect(app.entries.rows).toHaveCount(2);
   await app.pressBack();
-  await expect(app.getButton('Tue, Jan 5 · €16.50')).toBeVisible();
+  await expect(app.getButton('Tue, Jan 5 €16.50')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { finishPlan } from '@/lib/journal/plans';
 import { buildPlan } from '@/test/support/builders';
 
+import { seedExpenses } from './support/seeds';
 import { expect, test } from './support/test';
 
 test('the last day of a month has 1 day left and no reflection banner', async ({ app }) => {
@@ -10,6 +11,19 @@ test('the last day of a month has 1 day left and no reflection banner', async ({
 
   await expect(app.getText('Remaining · 1 day left')).toBeVisible();
   await expect(app.month.banner).toBeHidden();
+});
+
+test('a past month says it has ended, and the current one counts today as left', async ({
+  app,
+}) => {
+  await app.launchWithJournal((journal) =>
+    seedExpenses(journal, [{ date: '2026-12-31' }, { date: '2027-01-01' }]),
+  );
+
+  await app.month.showPreviousMonth();
+  await expect(app.getText('Spent · month ended')).toBeVisible();
+  await app.month.showNextMonth();
+  await expect(app.getText('Spent · 17 days left')).toBeVisible();
 });
 
 test('an editor left open over midnight keeps its date', async ({ app }) => {

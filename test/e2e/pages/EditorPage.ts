@@ -28,5 +28,7 @@ export class EditorPage extends BasePage {
   async saveAndClose(): Promise<void> {
     await this.pressSave();
     await this.amount.waitFor({ state: 'detached' });
+    // The URL changes after the screen does, and a reload in between would reopen the editor.
+    await this.page.waitForURL(({ pathname }) => !pathname.startsWith('/entry/'));
   }
 }
