@@ -12,6 +12,7 @@ import { createTestServices, getLatestConnection } from '@/test/support/testJour
 
 import { saveEntry } from './entries';
 import { eraseEverything } from './erase';
+import { exportCsv } from './export';
 import { openJournal } from './open';
 import { syncReminder } from './reminders';
 import { completeSetup, getSettings } from './settings';
@@ -118,6 +119,30 @@ test.each([
   };
 
   await startCopy(journal);
+  await erasure;
+
+  expect(findNoteLocations(journal)).toEqual([]);
+});
+
+test('leaves no note from a CSV export that is still being written', async () => {
+  const { writeText } = journal.files;
+  const { copyDatabase } = journal.driver;
+  let erasure;
+  let hasEraseStarted = false;
+  journal.sharer.shareFile = jest.fn();
+  journal.driver.copyDatabase = (source, destination) => {
+    hasEraseStarted = true;
+    return copyDatabase(source, destination);
+  };
+  journal.files.writeText = async (file, text) => {
+    erasure = eraseEverything(journal);
+    await new Promise(setImmediate);
+    // Worst case: an erase that the export does not block finishes before the write.
+    if (hasEraseStarted) await erasure;
+    await writeText(file, text);
+  };
+
+  await exportCsv(journal);
   await erasure;
 
   expect(findNoteLocations(journal)).toEqual([]);

@@ -38,7 +38,10 @@ export async function exportCsv(journal: Journal): Promise<void> {
     directory: 'exports',
     name: `misoka-entries-${getToday(journal)}.csv`,
   };
-  await journal.files.writeText(file, await journal.database.runRead(readCsvText));
+  // Written inside the database queue, so an erase that follows it also deletes the file.
+  await journal.database.runRead(async (repository) =>
+    journal.files.writeText(file, await readCsvText(repository)),
+  );
   await journal.sharer.shareFile(file, CSV_MIME_TYPE);
 }
 
