@@ -1,3 +1,4 @@
+import { JournalError } from '@/lib/kakeibo/errors';
 import type { Settings } from '@/lib/kakeibo/settings';
 import type { JournalServices } from '@/lib/ports';
 
@@ -7,13 +8,24 @@ import { runWithSnapshot } from './snapshots';
 
 export type OpenedJournal = { journal: Journal; settings: Settings };
 
+/** Erase clears the quarantine, so only an interrupted recovery leaves it beside an empty journal. */
+async function assertNoInterruptedRecovery({ database, files }: Journal): Promise<void> {
+  const { revision } = await database.getState();
+  const quarantinedNames = await files.listFileNames('quarantine');
+  if (revision === 0 && quarantinedNames.length > 0) {
+    throw new JournalError('corrupt', 'The journal was moved to quarantine and not replaced');
+  }
+}
+
 export async function openJournal(services: JournalServices): Promise<OpenedJournal> {
   const database = await services.storage.openDatabase((outdatedDatabase, migrate) =>
     runWithSnapshot(createJournal(services, outdatedDatabase), 'migration', migrate),
   );
   const journal = createJournal(services, database);
   try {
-    return { journal, settings: await getSettings(journal) };
+    const settings = await getSettings(journal);
+    if (!settings.onboarded) await assertNoInterruptedRecovery(journal);
+    return { journal, settings };
   } catch (error) {
     await database.close();
     throw error;

@@ -9,6 +9,7 @@ import {
 } from '@/test/durability/databaseFiles';
 import { getJournalPath } from '@/test/support/nodeSqlDriver';
 
+import { eraseEverything } from './erase';
 import { openJournal } from './open';
 import { recoverJournal, shareDamagedJournal } from './recovery';
 import { previewSnapshot } from './restore';
@@ -76,6 +77,36 @@ describe('recoverJournal', () => {
     expect(readJournalBytes(services).equals(damagedBytes)).toBe(true);
     expect(await services.files.listFileNames('quarantine')).toEqual([]);
   });
+});
+
+describe('after a recovery that stopped once the damaged file was moved', () => {
+  beforeEach(async () => {
+    jest.spyOn(services.driver, 'copyDatabase').mockRejectedValueOnce(new Error('ENOSPC'));
+    const preview = await previewSnapshot(services, snapshot);
+    await recoverJournal(services, preview).catch(() => undefined);
+  });
+
+  test('openJournal rejects instead of starting empty', async () => {
+    await expect(openJournal(services)).rejects.toMatchObject({ code: 'corrupt' });
+  });
+
+  test('a second recovery restores the content', async () => {
+    await openJournal(services).catch(() => undefined);
+
+    await recoverJournal(services, await previewSnapshot(services, snapshot));
+
+    const { journal } = await openJournal(services);
+    expect(dumpJournalContent(journal)).toEqual(expectedContent);
+  });
+});
+
+test('a journal that is recovered and then erased opens as on first launch', async () => {
+  await recoverJournal(services, await previewSnapshot(services, snapshot));
+  const { journal } = await openJournal(services);
+  await eraseEverything(journal);
+  await journal.database.close();
+
+  expect((await openJournal(services)).settings.onboarded).toBe(false);
 });
 
 test('shareDamagedJournal shares a byte-for-byte copy', async () => {
