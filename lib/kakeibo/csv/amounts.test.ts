@@ -11,8 +11,15 @@ describe('splitAmountCell', () => {
     },
   );
 
-  test.each(['5', '+5', '5 €', 'Fr.5', '５円', '5 CR'])('reads %s as positive', (text) => {
-    expect(splitAmountCell(text)).toMatchObject({ numberText: '5', isNegative: false });
+  test.each(['5', '+5', '5 €', '5 euro', '\\5', 'Fr.5', '５円', '5 CR'])(
+    'reads %s as positive',
+    (text) => {
+      expect(splitAmountCell(text)).toMatchObject({ numberText: '5', isNegative: false });
+    },
+  );
+
+  test.each(['12,-', '12,– €', '12,--'])('reads the dash in %s as zero cents', (text) => {
+    expect(splitAmountCell(text)).toMatchObject({ numberText: '12,00', isNegative: false });
   });
 
   test.each(['12abc', '1e9', '--5', '(5', '5-3', '5%', '5k'])('rejects %s', (text) => {

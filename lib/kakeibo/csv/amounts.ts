@@ -24,6 +24,14 @@ const SIGN_MARKS = /[-+()▲△]|\b[CD]R\b/gi;
 const NEGATIVE_SIGNS = ['-', '()', '▲', '△', 'DR'];
 const POSITIVE_SIGNS = ['', '+', 'CR'];
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
+// In "12,-" the dash stands for zero cents and is not a sign.
+const DASH_FRACTION = /(\d[.,])-{1,2}(?!\d)/;
+
+const CURRENCY_NAMES: Partial<Record<CurrencyCode, string[]>> = {
+  EUR: ['euro', 'euros'],
+  // Japanese Windows stores the yen sign as a backslash.
+  JPY: ['yen', '\\'],
+};
 
 function normalizeLabel(label: string): string {
   return normalizeAmountText(label).replace(/[.' ]/g, '').toUpperCase();
@@ -32,7 +40,8 @@ function normalizeLabel(label: string): string {
 function listCurrencyLabels(code: CurrencyCode): string[] {
   const { symbol, localSymbol = symbol } = getCurrency(code);
   const country = code.slice(0, 2);
-  return [code, symbol, localSymbol, country + symbol, symbol + country].map(normalizeLabel);
+  const symbols = [symbol, localSymbol, country + symbol, symbol + country];
+  return [code, ...symbols, ...(CURRENCY_NAMES[code] ?? [])].map(normalizeLabel);
 }
 
 const LABELS_BY_CURRENCY = new Map(CURRENCY_CODES.map((code) => [code, listCurrencyLabels(code)]));
@@ -68,7 +77,9 @@ export function splitAmountCell(text: string): AmountCell | null {
     return { text, numberText: isNegative ? text.slice(1) : text, isNegative, currencyLabel: '' };
   }
 
-  const match = AMOUNT_PARTS.exec(normalizeAmountText(text));
+  const match = AMOUNT_PARTS.exec(
+    normalizeAmountText(text).replace(DASH_FRACTION, (_, integerEnd: string) => `${integerEnd}00`),
+  );
   if (!match) return splitScientificCell(text);
   const [, prefix = '', numberText = '', suffix = ''] = match;
   const affixes = `${prefix} ${suffix}`;
@@ -79,6 +90,11 @@ export function splitAmountCell(text: string): AmountCell | null {
   const currencyLabel = normalizeLabel(affixes.replace(SIGN_MARKS, ''));
   if (currencyLabel !== '' && !isCurrencyLabel(currencyLabel)) return null;
   return { text, numberText, isNegative, currencyLabel };
+}
+
+/** An unused amount column holds nothing, a dash or a zero. */
+export function hasNonZeroDigit(text: string): boolean {
+  return /[1-9１-９]/.test(text);
 }
 
 /** Whether the only separator could be decimal or grouping, as in "1.500". */

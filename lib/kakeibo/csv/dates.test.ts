@@ -16,16 +16,30 @@ describe('parseDateCell', () => {
     'Jan 5, 2027',
     '5 gennaio 2027',
     '5 de enero de 2027',
+    'mar 5/1/2027',
+    'Di. 05.01.2027',
+    'Tue 05-Jan-27',
+    'martedì 5 gennaio 2027',
+    'mar. 5 janv. 2027',
+    'Dienstag, 5. Januar 2027',
+    '2027年1月5日 火曜日',
+    '05/01/2027 10.30',
+    '5/1/2027 3:20 p. m.',
   ])('reads %s', (text) => {
     expect(parseDateCell(text, 'dayFirst')).toBe('2027-01-05');
   });
 
-  test.each(['2027-02-30', '99999-01-01', '1899-12-31', 'Jan 2027', '46392', 'soon'])(
-    'rejects %s',
-    (text) => {
-      expect(parseDateCell(text, 'dayFirst')).toBeNull();
-    },
-  );
+  test.each([
+    '2027-02-30',
+    '99999-01-01',
+    '1899-12-31',
+    'Jan 2027',
+    'Mar 1-3, 2027',
+    '46392',
+    'soon',
+  ])('rejects %s', (text) => {
+    expect(parseDateCell(text, 'dayFirst')).toBeNull();
+  });
 });
 
 describe('inferDateOrder', () => {

@@ -22,8 +22,12 @@ const MONTH_NAMES = [
 ].map((names) => names.split(' '));
 
 const TIME_SUFFIX =
-  /(?:T|,? +(?:at )?)\d{1,2}:\d{2}(?::\d{2}(?:\.\d+)?)?\s*(?:[ap]m)? *(?:Z|UTC|GMT)?(?:[+-]\d{2}(?::?\d{2})?)?$/i;
-const WEEKDAY = /^(?:[a-z]+\.?,|(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?) +| *\(\D+\)$/g;
+  /(?:T|,? +(?:at )?)\d{1,2}:\d{2}(?::\d{2}(?:\.\d+)?)?\s*(?:[ap]\.?\s?m\.?)? *(?:Z|UTC|GMT)?(?:[+-]\d{2}(?::?\d{2})?)?$/i;
+// Requires a four-digit year before it, because "10.30" could be part of a date.
+const DOTTED_TIME_SUFFIX = /(\D\d{4}) +\d{1,2}\.\d{2}(?:\.\d{2})?$/;
+// Matched by position before a complete date, because "mar" is both a weekday and a month.
+const WEEKDAY_PREFIX = /^[a-z]+\.?,? +(?=\d+([-/.]) ?\w+\1 ?\d|\d+\S* [a-z]|[a-z])/;
+const WEEKDAY_SUFFIX = / *(?:\(\D+\)|\D曜日?)$/;
 const ORDINAL_SUFFIX = /(\d)(?:st|nd|rd|th|er)\b/;
 const COMPACT_DATE = /^(\d{4})(\d{2})(\d{2})$/;
 const PART_SEPARATOR = / (?:de|of) |[-/.,\s年月日]+/;
@@ -31,7 +35,7 @@ const TWO_DIGIT_YEAR_PIVOT = 70;
 
 /** The time and its offset are dropped, not applied: the day stays as the file spells it. */
 export function stripTime(text: string): string {
-  return text.replace(TIME_SUFFIX, '');
+  return text.replace(TIME_SUFFIX, '').replace(DOTTED_TIME_SUFFIX, '$1');
 }
 
 /** Accepts a full name, or an unambiguous prefix of at least three letters. */
@@ -54,7 +58,8 @@ function buildDay(year: string, month: string, dayOfMonth: string): Day | null {
 export function parseDateCell(text: string, order: DateOrder): Day | null {
   if (isValidDay(text)) return text;
   const parts = foldForSearch(stripTime(text))
-    .replace(WEEKDAY, '')
+    .replace(WEEKDAY_PREFIX, '')
+    .replace(WEEKDAY_SUFFIX, '')
     .replace(ORDINAL_SUFFIX, '$1')
     .replace(COMPACT_DATE, '$1-$2-$3')
     .split(PART_SEPARATOR)
