@@ -20,7 +20,8 @@ export const HEADER_TERMS = {
     buchungsdatum, transactiedatum, boekdatum, 日付, 取引日, 利用日, 年月日, 日時, day, giorno,
     period, created, timestamp, time`),
   amount: splitTerms(`amount, importo, importe, montant, betrag, bedrag, 金額, 利用金額, monto,
-    cantidad, umsatz, ammontare, sum, cost, price, costo, prezzo, value, total`),
+    umsatz, ammontare, sum, cost, price, costo, prezzo, precio, prix, preis, cantidad, value,
+    total`),
   outflow: splitTerms(`outflow, debit, money out, paid out, out, withdrawal, withdrawals, expense,
     expenses, spent, uscite, uscita, addebiti, dare, spesa, gasto, gastos, cargo, debe, dépense,
     dépenses, ausgabe, ausgaben, soll, debet, af, uitgaven, 支出, 出金, 出金額, 出金金額`),
@@ -28,7 +29,8 @@ export const HEADER_TERMS = {
     entrate, entrata, accrediti, avere, ingreso, ingresos, abono, haber, recette, recettes,
     einnahme, einnahmen, haben, bij, inkomsten, 収入, 入金, 入金額, 入金金額`),
   type: splitTerms(`income expense, debit credit, credit debit, af bij, soll haben, 収入 支出, 収支,
-    type, transaction type, kind, direction, tipo, sens, typ, art, soort, 種別, 区分`),
+    dr cr, cr dr, d c, s h, type, transaction type, kind, direction, tipo, sens, typ, art, soort,
+    種別, 区分`),
   category: splitTerms(`category, category name, categoria, catégorie, kategorie, カテゴリ,
     カテゴリー, 大項目, 費目, 分類`),
   currency: splitTerms(`currency, currency code, divisa, moneda, devise, währung, munt, muntsoort,
@@ -39,6 +41,11 @@ export const HEADER_TERMS = {
     libellé, commentaire, notiz, beschreibung, verwendungszweck, empfänger, buchungstext,
     omschrijving, notitie, mededelingen, naam tegenpartij, メモ, 内容, 摘要, 備考, 品目`),
 };
+
+export const QUANTITY_TERMS = splitTerms(
+  'quantity, qty, quantità, cantidad, quantité, menge, anzahl, aantal, 数量',
+);
+export const TOTAL_TERMS = splitTerms('total, totale, gesamt, summe, totaal, 合計');
 
 const EXPENSE_TERMS = new Set([
   ...HEADER_TERMS.outflow,
@@ -59,7 +66,8 @@ const CATEGORY_TERMS: [Category | 'income', string[]][] = [
   [
     'unexpected',
     splitTerms(`unexpected, emergency, repair, repairs, fines, imprevisti,
-    riparazioni, multe, imprevistos, imprévus, unerwartetes, reparatur, onvoorzien, 臨時, 特別費`),
+    riparazioni, multe, imprevistos, imprévus, unerwartet, unerwartetes, reparatur, onvoorzien,
+    臨時, 臨時出費, 予想外, 特別費`),
   ],
   [
     'culture',
@@ -70,19 +78,21 @@ const CATEGORY_TERMS: [Category | 'income', string[]][] = [
     'wants',
     splitTerms(`wants, restaurant, restaurants, dining, eating out, coffee, shopping,
     entertainment, clothes, travel, gifts, desideri, svago, ristoranti, regali, viaggi, ocio,
-    restaurantes, loisirs, freizeit, vrije tijd, 外食, 娯楽, 趣味`),
+    deseos, caprichos, restaurantes, envies, loisirs, wünsche, freizeit, vrije tijd, optional,
+    楽しみ, 浪費, 外食, 娯楽, 趣味`),
   ],
   [
     'needs',
     splitTerms(`needs, groceries, food, rent, housing, bills, utilities, transport, fuel,
     health, necessità, bisogni, spesa, alimentari, affitto, bollette, trasporti, salute,
-    supermercado, transporte, alimentation, lebensmittel, miete, boodschappen, vervoer, 食費,
-    日用品, 交通費`),
+    sopravvivenza, necesidades, supermercado, transporte, besoins, alimentation, bedarf,
+    lebensmittel, miete, boodschappen, vervoer, 生活費, 必要, 食費, 日用品, 交通費`),
   ],
   [
     'income',
-    splitTerms(`income, salary, wages, paycheck, entrate, stipendio, ingresos, salario,
-    nómina, salaire, revenus, gehalt, einnahmen, salaris, inkomsten, 収入, 給与, 給料`),
+    splitTerms(`income, salary, wages, paycheck, entrata, entrate, stipendio, ingreso, ingresos,
+    salario, nómina, salaire, revenu, revenus, gehalt, einnahme, einnahmen, salaris, inkomsten,
+    収入, 給与, 給料`),
   ],
 ];
 
