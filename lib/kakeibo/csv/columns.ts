@@ -7,6 +7,9 @@ import {
   findEntryType,
   foldLabel,
   HEADER_TERMS,
+  QUANTITY_TERMS,
+  TOTAL_TERMS,
+  TRANSFER_PATTERN,
 } from './vocabulary';
 
 export const COLUMN_ROLES = [
@@ -35,6 +38,7 @@ export type CsvColumn = {
 
 type DataRole = Exclude<ColumnRole, 'ignore'>;
 type ColumnProposal = CsvColumn & { label: string; role: ColumnRole };
+type TermMatcher = (label: string, term: string) => boolean;
 
 const DATA_ROLES = COLUMN_ROLES.filter((role) => role !== 'ignore');
 /** Expense, income and transfer. */
@@ -110,17 +114,50 @@ function canHaveRole(column: CsvColumn, role: DataRole): boolean {
   }
 }
 
-function assignByHeader(
+/** A short term such as "in" also occurs inside unrelated headers ("Balance in EUR"). */
+function matchesPartially(label: string, term: string): boolean {
+  return label.startsWith(`${term} `) || (term.length > 3 && containsTerm(label, term));
+}
+
+function listHeaderMatches(
   columns: ColumnProposal[],
-  matchesTerm: (label: string, term: string) => boolean,
-): void {
+  role: DataRole,
+  matchesTerm: TermMatcher,
+): ColumnProposal[] {
+  return HEADER_TERMS[role]
+    .flatMap((term) => columns.filter((column) => matchesTerm(column.label, term)))
+    .filter((column) => column.role === 'ignore' && canHaveRole(column, role));
+}
+
+function assignByHeader(columns: ColumnProposal[], matchesTerm: TermMatcher): void {
   for (const role of DATA_ROLES) {
     if (columns.some((column) => column.role === role)) continue;
-    const matches = HEADER_TERMS[role]
-      .flatMap((term) => columns.filter((column) => matchesTerm(column.label, term)))
-      .filter((column) => column.role === 'ignore' && canHaveRole(column, role));
+    const matches = listHeaderMatches(columns, role, matchesTerm);
     for (const column of role === 'note' ? matches : matches.slice(0, 1)) column.role = role;
   }
+}
+
+/** Beside a quantity, the total is the amount and the price is per unit. */
+function assignLineTotal(columns: ColumnProposal[]): void {
+  const total = columns.find(({ label }) => TOTAL_TERMS.includes(label));
+  const quantity = columns.find(({ label }) => QUANTITY_TERMS.includes(label));
+  // With no price column, "Cantidad" is the amount itself.
+  const hasPrice = columns.some(
+    (column) => column !== total && column !== quantity && matchesMostSamples(column, isAmountCell),
+  );
+  if (total && quantity && hasPrice) total.role = 'amount';
+}
+
+/** Assigns "Debit amount" and "Credit amount" before either is taken for the only amount. */
+function assignFlowPair(columns: ColumnProposal[]): void {
+  const matchesTerm: TermMatcher = (label, term) =>
+    matchesPartially(label, term) || label.endsWith(` ${term}`);
+  const [outflow] = listHeaderMatches(columns, 'outflow', matchesTerm);
+  const [inflow] = listHeaderMatches(columns, 'inflow', matchesTerm);
+  const hasAmount = !listMissingRoles(columns.map(({ role }) => role)).includes('amount');
+  if (hasAmount || !outflow || !inflow || outflow === inflow) return;
+  outflow.role = 'outflow';
+  inflow.role = 'inflow';
 }
 
 /** An unreadable "Amount" column keeps its role, so that "Balance" does not silently replace it. */
@@ -164,20 +201,47 @@ function assignByContent(columns: ColumnProposal[]): void {
   for (const column of textColumns) if (column.role === 'ignore') column.role = 'note';
 }
 
-function clearRedundantRoles(columns: ColumnProposal[]): void {
-  const [amount, outflow, inflow, type] = ['amount', 'outflow', 'inflow', 'type'].map((role) =>
+function clearRedundantAmount(columns: ColumnProposal[]): void {
+  const [amount, outflow, inflow] = ['amount', 'outflow', 'inflow'].map((role) =>
     columns.find((column) => column.role === role),
   );
-  const singleFlow = outflow ?? inflow;
-  if (amount && outflow && inflow) amount.role = 'ignore';
-  else if (amount && singleFlow) singleFlow.role = 'ignore';
+  const flow = outflow ?? inflow;
+  if (!amount || !flow) return;
+  const isRunningTotal =
+    containsTerm(amount.label, 'total') &&
+    findEntryType(flow.header) !== null &&
+    matchesMostSamples(flow, isAmountCell);
+  if ((outflow && inflow) || isRunningTotal) amount.role = 'ignore';
+  else flow.role = 'ignore';
+}
 
-  // Unknown type values matter only where nothing else tells expenses from income.
-  if (type && !type.samples.some(findEntryType)) {
-    const isUnsigned =
-      amount?.role === 'amount' &&
-      !amount.samples.some((text) => splitAmountCell(text)?.isNegative);
-    if (!isUnsigned || new Set(type.samples).size > MAX_TYPE_VALUE_COUNT) type.role = 'ignore';
+function clearUnrelatedType(columns: ColumnProposal[]): void {
+  const type = columns.find(({ role }) => role === 'type');
+  if (!type) return;
+  const amount = columns.find(({ role }) => role === 'amount');
+  const isSigned = amount?.samples.some((text) => splitAmountCell(text)?.isNegative);
+  const { samples } = type;
+
+  // Negative amounts need a value that explains them: a lone "credit" may mean a loan.
+  const hasKnownValue = isSigned
+    ? samples.some((text) => findEntryType(text) === 'expense' || TRANSFER_PATTERN.test(text))
+    : samples.some(findEntryType);
+  // Unknown values matter only where nothing else tells expenses from income.
+  const needsQuestion = amount && !isSigned && new Set(samples).size <= MAX_TYPE_VALUE_COUNT;
+  if (!hasKnownValue && !needsQuestion) type.role = 'ignore';
+}
+
+/** A repeated date header starts a second table, whose cells belong to other entries. */
+function clearAdjacentTable(columns: ColumnProposal[]): void {
+  const date = columns.find(({ role }) => role === 'date');
+  if (!date?.label) return;
+  const startIndex = columns.findIndex(
+    ({ label }, index) => index > columns.indexOf(date) && label === date.label,
+  );
+  if (startIndex === -1) return;
+  const firstTableLabels = columns.slice(0, startIndex).map(({ label }) => label);
+  for (const column of columns.slice(startIndex)) {
+    if (firstTableLabels.includes(column.label)) column.role = 'ignore';
   }
 }
 
@@ -187,14 +251,14 @@ export function proposeMapping(csvColumns: readonly CsvColumn[]): ColumnMapping 
     label: foldLabel(column.header),
     role: 'ignore',
   }));
+  assignLineTotal(columns);
   assignByHeader(columns, (label, term) => label === term);
-  // Short terms such as "in" occur in unrelated headers ("Balance in EUR").
-  assignByHeader(
-    columns,
-    (label, term) => label.startsWith(`${term} `) || (term.length > 3 && containsTerm(label, term)),
-  );
+  assignFlowPair(columns);
+  assignByHeader(columns, matchesPartially);
   assignUnreadableColumns(columns);
   assignByContent(columns);
-  clearRedundantRoles(columns);
+  clearRedundantAmount(columns);
+  clearUnrelatedType(columns);
+  clearAdjacentTable(columns);
   return columns.map((column) => column.role);
 }

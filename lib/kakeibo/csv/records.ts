@@ -1,6 +1,7 @@
 import type { CurrencyCode } from '../currencies';
 import type { EntryType } from '../entry';
 import {
+  hasNonZeroDigit,
   isCurrencyLabel,
   isOtherCurrency,
   splitAmountCell,
@@ -8,11 +9,12 @@ import {
   type MagnitudeIssue,
 } from './amounts';
 import { forEachInBatches } from './batches';
-import type { ColumnMapping, ColumnRole } from './columns';
+import { isDateHeader, type ColumnMapping, type ColumnRole } from './columns';
 import { stripTime } from './dates';
 import { unescapeFormula } from './exportFormat';
 import type { CsvRow } from './rows';
 import type { CsvTable } from './table';
+import { findEntryType } from './vocabulary';
 
 export type RowProblemCode =
   | MagnitudeIssue
@@ -64,14 +66,11 @@ function listAmountColumns(table: CsvTable, mapping: ColumnMapping): AmountColum
   });
 }
 
-/** The unused one of an outflow and an inflow column holds nothing, a dash or a zero. */
 function selectAmountColumn(
   { line, cells }: CsvRow,
   columns: AmountColumn[],
 ): AmountColumn | RowProblem {
-  const [column, otherColumn] = columns.filter(({ index }) =>
-    /[1-9１-９]/.test(cells[index] ?? ''),
-  );
+  const [column, otherColumn] = columns.filter(({ index }) => hasNonZeroDigit(cells[index] ?? ''));
   if (column && !otherColumn) return column;
 
   const texts = columns.map(({ index }) => cells[index] ?? '').filter((text) => text !== '');
@@ -96,14 +95,40 @@ function hasExtraFields({ cells }: CsvRow, table: CsvTable): boolean {
   );
 }
 
+/** An unquoted "12,50" in a row with no note reads as the amount 12 and the note "50". */
+function hasSplitAmount({ cells }: CsvRow, amountIndex: number, mapping: ColumnMapping): boolean {
+  return (
+    mapping[amountIndex + 1] === 'note' &&
+    /^\D*\d+(?:\.\d{3})*,\d{1,2}$/.test(`${cells[amountIndex]},${cells[amountIndex + 1]}`)
+  );
+}
+
+function isSectionHeader({ cells }: CsvRow, mapping: ColumnMapping): boolean {
+  return !cells.some(hasNonZeroDigit) && isDateHeader(cells[mapping.indexOf('date')] ?? '');
+}
+
+/** A header further down starts a section, whose type it or the title above it may name. */
+function applySectionTypes(
+  columns: AmountColumn[],
+  header: CsvRow,
+  previousRow: CsvRow | undefined,
+): AmountColumn[] {
+  const titleType = findEntryType(previousRow?.cells.join(' ') ?? '');
+  return columns.map((column) => ({
+    ...column,
+    columnType: findEntryType(header.cells[column.index] ?? '') ?? titleType ?? column.columnType,
+  }));
+}
+
 export async function readRecords(
   table: CsvTable,
   mapping: ColumnMapping,
   currencyCode: CurrencyCode,
 ): Promise<{ records: CsvRecord[]; problems: RowProblem[] }> {
-  const amountColumns = listAmountColumns(table, mapping);
+  const mappedColumns = listAmountColumns(table, mapping);
+  const canSplitAmounts = table.delimiter === ',' && !table.isOwnExport;
 
-  function readRecord(row: CsvRow): CsvRecord | RowProblem {
+  function readRecord(row: CsvRow, amountColumns: AmountColumn[]): CsvRecord | RowProblem {
     const { line, cells } = row;
     const getCell = (role: ColumnRole) => cells[mapping.indexOf(role)] ?? '';
     if (hasExtraFields(row, table)) return { code: 'extraFields', line, text: cells.join(', ') };
@@ -111,6 +136,9 @@ export async function readRecords(
 
     const column = selectAmountColumn(row, amountColumns);
     if ('code' in column) return column;
+    if (canSplitAmounts && hasSplitAmount(row, column.index, mapping)) {
+      return { code: 'extraFields', line, text: cells.join(', ') };
+    }
     const amountText = cells[column.index] ?? '';
     const amount = splitAmountCell(amountText);
     if (!amount) return { code: 'invalidAmount', line, text: amountText };
@@ -137,10 +165,17 @@ export async function readRecords(
     line,
     text: cells.join(', '),
   }));
+  let sectionColumns = mappedColumns;
+  let previousRow: CsvRow | undefined;
   await forEachInBatches(table.rows, (row) => {
-    const result = readRecord(row);
-    if ('code' in result) problems.push(result);
-    else records.push(result);
+    if (isSectionHeader(row, mapping)) {
+      sectionColumns = applySectionTypes(mappedColumns, row, previousRow);
+    } else {
+      const result = readRecord(row, sectionColumns);
+      if ('code' in result) problems.push(result);
+      else records.push(result);
+    }
+    previousRow = row;
   });
   return { records, problems };
 }

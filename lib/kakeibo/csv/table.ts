@@ -1,4 +1,6 @@
+import { findCategoryColumns, mergeCategoryCells, mergeCategoryHeaders } from './categoryColumns';
 import {
+  assignColumnRole,
   countHeaderRoles,
   isAmountCell,
   isDateHeader,
@@ -13,6 +15,7 @@ import { sampleRows, splitRows, type CsvRow } from './rows';
 export const MAX_CSV_BYTE_COUNT = 50 * 1024 * 1024;
 
 export type CsvTable = {
+  delimiter: string;
   columns: CsvColumn[];
   /** The non-empty rows below the header. */
   rows: CsvRow[];
@@ -108,7 +111,7 @@ function isExportHeader(cells: string[]): boolean {
   );
 }
 
-function buildTable(header: CsvRow | undefined, allRows: CsvRow[]): CsvTable {
+function buildTable(header: CsvRow | undefined, allRows: CsvRow[], delimiter: string): CsvTable {
   const firstRowIndex = header ? allRows.indexOf(header) + 1 : 0;
   const rows = allRows.slice(firstRowIndex);
   const firstRows = rows.slice(0, SAMPLE_ROW_COUNT);
@@ -118,6 +121,7 @@ function buildTable(header: CsvRow | undefined, allRows: CsvRow[]): CsvTable {
     samples: firstRows.map(({ cells }) => cells[index] ?? '').filter((cell) => cell !== ''),
   }));
   return {
+    delimiter,
     columns,
     rows,
     rowsAboveHeader: allRows.slice(0, firstRowIndex).filter(({ cells }) => isDataRow(cells)),
@@ -127,21 +131,40 @@ function buildTable(header: CsvRow | undefined, allRows: CsvRow[]): CsvTable {
   };
 }
 
+/** Converts a table with one amount column per category, and returns any other unchanged. */
+function mergeCategoryColumns(table: CsvTable, header: CsvRow): CsvTable {
+  const dataRows = table.rows.slice(0, SAMPLE_ROW_COUNT).filter(({ cells }) => isDataRow(cells));
+  const columns = findCategoryColumns(header, dataRows);
+  // Beside a category column, columns named after categories hold totals.
+  if (columns.length === 0 || table.proposedMapping.includes('category')) return table;
+
+  const mergedHeader = mergeCategoryHeaders(header, columns);
+  const mergedRows = table.rows.map((row) => mergeCategoryCells(row, columns));
+  const mergedTable = buildTable(mergedHeader, [mergedHeader, ...mergedRows], table.delimiter);
+  const mapping = assignColumnRole(mergedTable.proposedMapping, 0, 'category');
+  return {
+    ...mergedTable,
+    rowsAboveHeader: table.rowsAboveHeader,
+    proposedMapping: assignColumnRole(mapping, 1, 'amount'),
+  };
+}
+
 export async function readCsvTable(bytes: Uint8Array): Promise<TableResult> {
   const text = decodeUtf8(bytes);
   if (text === null) return { ok: false, problem: { code: 'notUtf8' } };
 
-  const result = await splitRows(text, detectDelimiter(text));
+  const delimiter = detectDelimiter(text);
+  const result = await splitRows(text, delimiter);
   if (!result.ok) {
     return { ok: false, problem: { code: 'malformedQuotes', line: result.malformedLine } };
   }
 
   const firstRows = result.rows.slice(0, HEADER_SEARCH_ROW_COUNT);
   const header = findHeader(firstRows);
-  const table = buildTable(header, result.rows);
+  const table = buildTable(header, result.rows, delimiter);
   if (table.rows.length === 0) return { ok: false, problem: { code: 'noRows' } };
   if (!header && !firstRows.some(({ cells }) => isDataRow(cells))) {
     return { ok: false, problem: { code: 'notTable' } };
   }
-  return { ok: true, table };
+  return { ok: true, table: header ? mergeCategoryColumns(table, header) : table };
 }
