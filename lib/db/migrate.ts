@@ -5,7 +5,7 @@ import { queryNumber } from './pragmas';
 import { runInTransaction } from './transaction';
 
 /** "MSKA" in ASCII. */
-export const APPLICATION_ID = 0x4d534b41;
+const APPLICATION_ID = 0x4d534b41;
 
 /** Returns the number of migrations applied, 0 for an empty file. Reads only. */
 export async function readSchemaVersion(

@@ -64,7 +64,7 @@ function getSymbolPattern(currencyCode: CurrencyCode): RegExp {
 }
 
 /** Expects the output of `normalizeAmountText`. */
-export function stripCurrencySymbol(text: string, currencyCode: CurrencyCode): string {
+function stripCurrencySymbol(text: string, currencyCode: CurrencyCode): string {
   return text.trim().replace(getSymbolPattern(currencyCode), '');
 }
 

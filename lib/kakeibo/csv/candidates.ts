@@ -8,15 +8,8 @@ import { memoizeByText } from './memoize';
 import type { ParsedFile, ParsedRow } from './values';
 import { OPENING_BALANCE_PATTERN, TRANSFER_PATTERN } from './vocabulary';
 
-export const EXCLUSION_REASONS = [
-  'duplicate',
-  'transfer',
-  'openingBalance',
-  'plannedIncome',
-  'fixedCost',
-  'unexpectedSign',
-] as const;
-export type ExclusionReason = (typeof EXCLUSION_REASONS)[number];
+export type ExclusionReason =
+  'duplicate' | 'transfer' | 'openingBalance' | 'plannedIncome' | 'fixedCost' | 'unexpectedSign';
 
 /** A row in the form in which it would be stored. */
 export type ImportCandidate = Omit<EntryInput, 'tagIds'> & {
