@@ -1,3 +1,6 @@
+// Imports load on first use, and this one installs the worklet runtime before the first render.
+import 'react-native-reanimated';
+
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 

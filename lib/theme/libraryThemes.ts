@@ -1,5 +1,10 @@
-import { DefaultTheme, type Theme } from 'expo-router';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme as NavigationDefaultTheme, type Theme } from 'expo-router';
+// Paper's Babel plugin cannot rewrite MD3LightTheme or MD3DarkTheme: either bundles all of Paper.
+import {
+  configureFonts,
+  DefaultTheme as PaperDefaultTheme,
+  type MD3Theme,
+} from 'react-native-paper';
 
 import { COLORS, type ColorScheme } from './colors';
 import { FONT_FAMILIES, TEXT_STYLES } from './typography';
@@ -11,9 +16,9 @@ const PAPER_FONTS = configureFonts({
 /** Sets every colour role, so none of Paper's defaults can show. */
 export function createPaperTheme(colorScheme: ColorScheme): MD3Theme {
   const colors = COLORS[colorScheme];
-  const baseTheme = colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...PaperDefaultTheme,
+    dark: colorScheme === 'dark',
     fonts: { ...PAPER_FONTS, labelLarge: { ...PAPER_FONTS.labelLarge, ...TEXT_STYLES.label } },
     colors: {
       primary: colors.accent,
@@ -45,7 +50,7 @@ export function createPaperTheme(colorScheme: ColorScheme): MD3Theme {
       inversePrimary: colors.onAccent,
       outline: colors.border,
       outlineVariant: colors.track,
-      shadow: baseTheme.colors.shadow,
+      shadow: PaperDefaultTheme.colors.shadow,
       scrim: colors.backdrop,
       backdrop: colors.backdrop,
       elevation: {
@@ -64,7 +69,7 @@ export function createNavigationTheme(colorScheme: ColorScheme): Theme {
   const colors = COLORS[colorScheme];
   return {
     dark: colorScheme === 'dark',
-    fonts: DefaultTheme.fonts,
+    fonts: NavigationDefaultTheme.fonts,
     colors: {
       primary: colors.accent,
       background: colors.page,
