@@ -11,3 +11,8 @@
 #root textarea {
   field-sizing: content;
 }
+
+/* A phone draws no ring around a text input, or around a heading that code has focused. */
+#root :is(input:not([type='date'], [type='time']), textarea, [tabindex='-1']) {
+  outline: none;
+}

@@ -1,13 +1,15 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-/** Returns `value` once it has been unchanged for `delayMs`, and undefined before the first time. */
+/** Returns `value` once it has been unchanged, as JSON, for `delayMs`; undefined until then. */
 export function useDebouncedValue<Value>(value: Value, delayMs: number): Value | undefined {
   const [debouncedValue, setDebouncedValue] = useState<Value>();
+  const publishValue = useEffectEvent(() => setDebouncedValue(value));
+  const valueKey = JSON.stringify(value);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs);
+    const timeoutId = setTimeout(() => publishValue(), delayMs);
     return () => clearTimeout(timeoutId);
-  }, [value, delayMs]);
+  }, [valueKey, delayMs]);
 
-  return debouncedValue;
+  return JSON.stringify(debouncedValue) === valueKey ? debouncedValue : undefined;
 }

@@ -3,44 +3,52 @@ import { useRef, useState } from 'react';
 import { ENTRY_PAGE_SIZE, getEntryPage, type EntryPage } from '@/lib/journal/entryList';
 import type { Journal } from '@/lib/journal/journal';
 import type { EntryFilter } from '@/lib/kakeibo/entryFilter';
+import type { EntryCursor } from '@/lib/ports';
 
 import { useJournalHandle } from './useJournal';
 import { useJournalQuery } from './useJournalQuery';
 
+type FirstPage = EntryPage & { filter: EntryFilter };
+
+/** The pages loaded by scrolling. They are valid only after the `firstPage` they continue. */
+type Continuation = { firstPage: FirstPage; laterPages: EntryPage[] };
+
+function countLoadedEntries({ firstPage, laterPages }: Continuation): number {
+  return [firstPage, ...laterPages].reduce((count, page) => count + page.entries.length, 0);
+}
+
 /** Loads the entries that match `filter` one page at a time. */
 export function useEntryPages(filter: EntryFilter) {
   const { journal, reportReadFailure } = useJournalHandle();
-  const filterKey = JSON.stringify(filter);
-  // After a change the first page covers every row loaded so far, which keeps the scroll position.
-  const loadedRef = useRef({ filterKey, rowCount: ENTRY_PAGE_SIZE });
-  const requestedAfterRef = useRef<EntryPage | null>(null);
+  const [continuation, setContinuation] = useState<Continuation>();
+  const requestedCursorRef = useRef<EntryCursor | null>(null);
 
-  async function getFirstPage(openJournal: Journal, pageFilter: EntryFilter) {
-    if (loadedRef.current.filterKey !== filterKey)
-      loadedRef.current = { filterKey, rowCount: ENTRY_PAGE_SIZE };
-    const page = await getEntryPage(openJournal, pageFilter, {
-      pageSize: loadedRef.current.rowCount,
-    });
-    return { ...page, filter: pageFilter };
+  /** After a change, the first page spans every row loaded so far, which keeps the scroll position. */
+  async function getFirstPage(openJournal: Journal, pageFilter: EntryFilter): Promise<FirstPage> {
+    const isSameList =
+      continuation && JSON.stringify(continuation.firstPage.filter) === JSON.stringify(pageFilter);
+    if (!isSameList) setContinuation(undefined);
+    const pageSize = isSameList ? countLoadedEntries(continuation) : ENTRY_PAGE_SIZE;
+    return { ...(await getEntryPage(openJournal, pageFilter, { pageSize })), filter: pageFilter };
   }
 
   const firstPage = useJournalQuery(getFirstPage, filter);
-  const [extendedPages, setExtendedPages] = useState<EntryPage[]>([]);
-  const pages = firstPage && extendedPages[0] !== firstPage ? [firstPage] : extendedPages;
+  const laterPages =
+    continuation && continuation.firstPage === firstPage ? continuation.laterPages : [];
+  const pages = firstPage ? [firstPage, ...laterPages] : [];
 
   function loadNextPage(): void {
-    const lastPage = pages.at(-1);
-    if (!firstPage || !lastPage?.nextCursor || requestedAfterRef.current === lastPage) return;
-    requestedAfterRef.current = lastPage;
-    loadedRef.current.rowCount += ENTRY_PAGE_SIZE;
-    getEntryPage(journal, firstPage.filter, { cursor: lastPage.nextCursor }).then(
-      (page) => setExtendedPages([...pages, page]),
+    const cursor = pages.at(-1)?.nextCursor;
+    if (!firstPage || !cursor || cursor === requestedCursorRef.current) return;
+    requestedCursorRef.current = cursor;
+    getEntryPage(journal, firstPage.filter, { cursor }).then(
+      (page) => setContinuation({ firstPage, laterPages: [...laterPages, page] }),
       reportReadFailure,
     );
   }
 
   return {
-    pages: firstPage ? pages : [],
+    pages,
     /** The filter that `pages` match, which lags `filter` while a read is pending. */
     appliedFilter: firstPage?.filter,
     loadNextPage,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { commitImport } from '@/lib/journal/importCommit';
@@ -17,6 +17,9 @@ export function useImportCommit(preview: ImportPreview, { onImported, onStale }:
   const { runAction, isRunning } = useAction();
   const [abortController, setAbortController] = useState<AbortController>();
   const [writtenCount, setWrittenCount] = useState(0);
+
+  // On iOS the screen can be swiped away and discarded while the import runs.
+  useEffect(() => () => abortController?.abort(), [abortController]);
 
   async function commitSelection(
     selection: ReadonlySet<number>,

@@ -32,6 +32,7 @@ export function DayCell({ day: { date, spentMinor, isSpendFree }, width }: Props
     <Touchable onPress={() => router.navigate(`/calendar/${date}`)} style={styles.cell}>
       <View
         role="img"
+        collapsable={false}
         aria-label={dayName}
         style={[styles.number, isToday && { backgroundColor: colors.accent }]}
       >
@@ -47,6 +48,7 @@ export function DayCell({ day: { date, spentMinor, isSpendFree }, width }: Props
       {spentMinor > 0 && (
         <View
           role="img"
+          collapsable={false}
           aria-label={toSpokenText(formatMoney(spentMinor))}
           style={[styles.amount, { backgroundColor: colors.track }]}
         >

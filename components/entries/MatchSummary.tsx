@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { Typography } from '@/components/ui/Typography';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useFormats } from '@/hooks/useFormats';
@@ -13,9 +14,8 @@ import { getSpentMinor, type EntryTotals } from '@/lib/kakeibo/totals';
 /** Counting reads every match, so it waits for a pause in typing and never delays the next page. */
 const DEBOUNCE_DELAY_MS = 200;
 
-async function getKeyedTotals(journal: Journal, filterKey: string | undefined) {
-  if (filterKey === undefined) return undefined;
-  return { filterKey, totals: await getMatchTotals(journal, JSON.parse(filterKey)) };
+async function getFilterTotals(journal: Journal, filter: EntryFilter | undefined) {
+  return filter && { filter, totals: await getMatchTotals(journal, filter) };
 }
 
 type Props = { filter: EntryFilter };
@@ -23,8 +23,8 @@ type Props = { filter: EntryFilter };
 export function MatchSummary({ filter }: Props) {
   const { t } = useTranslation();
   const { formatMoney } = useFormats();
-  const filterKey = JSON.stringify(filter);
-  const result = useJournalQuery(getKeyedTotals, useDebouncedValue(filterKey, DEBOUNCE_DELAY_MS));
+  const debouncedFilter = useDebouncedValue(filter, DEBOUNCE_DELAY_MS);
+  const result = useJournalQuery(getFilterTotals, debouncedFilter);
 
   function describeTotals(totals: EntryTotals): string {
     const spentMinor = getSpentMinor(totals);
@@ -35,9 +35,13 @@ export function MatchSummary({ filter }: Props) {
     );
   }
 
+  const isCurrent = result && result.filter === debouncedFilter;
+  const text = isCurrent ? describeTotals(result.totals) : t('entries.counting');
   return (
-    <Typography color="muted" aria-live="polite" testID="match-summary">
-      {result?.filterKey === filterKey ? describeTotals(result.totals) : t('entries.counting')}
-    </Typography>
+    <LiveRegion text={text}>
+      <Typography color="muted" testID="match-summary">
+        {text}
+      </Typography>
+    </LiveRegion>
   );
 }

@@ -26,7 +26,12 @@ export function SwipeableEntryRow({ entry, allTags, onDelete }: Props) {
   // The list recycles rows, so a row left open must not appear open for another entry.
   useEffect(() => {
     const swipeable = swipeableRef.current;
-    if (isSwiped) return () => swipeable?.reset();
+    if (!isSwiped) return;
+    return () => {
+      swipeable?.reset();
+      // `reset` leaves the tap-to-close gesture enabled, which would swallow presses.
+      swipeable?.close();
+    };
   }, [isSwiped]);
 
   function requestDelete() {

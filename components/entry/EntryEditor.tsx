@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
@@ -40,6 +40,12 @@ export function EntryEditor({ entry, initialDate }: Props) {
   const amountInputRef = useRef<TextInput>(null);
   const { form, amountOptions, ...actions } = useEntryForm({ entry, initialDate });
   const { values, setFieldValue } = form;
+  const [resetCount, setResetCount] = useState(0);
+
+  function returnToAmount() {
+    setResetCount(resetCount + 1);
+    amountInputRef.current?.focus();
+  }
 
   const footer = (
     <ScreenFooter>
@@ -53,7 +59,7 @@ export function EntryEditor({ entry, initialDate }: Props) {
       ) : (
         <Button
           label={t('entry.saveAndAddAnother')}
-          onPress={() => actions.saveAndReset(() => amountInputRef.current?.focus())}
+          onPress={() => actions.saveAndReset(returnToAmount)}
           style={sharedStyles.fill}
         />
       )}
@@ -64,6 +70,8 @@ export function EntryEditor({ entry, initialDate }: Props) {
   return (
     <ScrollScreen
       title={entry ? t('entry.editTitle') : t('entry.newTitle')}
+      pageKey={resetCount}
+      submitCount={form.submitCount}
       headerLeft={<CloseButton />}
       headerRight={
         entry && (

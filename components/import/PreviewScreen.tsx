@@ -28,24 +28,24 @@ type Props = { preview: ImportPreview; onBack: () => void; onImported: () => voi
 
 export function PreviewScreen({ preview, onBack, onImported }: Props) {
   const { t } = useTranslation();
-  const [tickedLines, setTickedLines] = useState(preview.defaultSelection);
+  const [checkedLines, setCheckedLines] = useState(preview.defaultSelection);
   const [reopenMonths, setReopenMonths] = useState(false);
   const { isImporting, writtenCount, startImport, cancelImport } = useImportCommit(preview, {
     onImported,
     onStale: onBack,
   });
 
-  const { closedMonths } = sumSelection(preview, tickedLines);
+  const { closedMonths } = sumSelection(preview, checkedLines);
   const selection =
     reopenMonths || closedMonths.length === 0
-      ? tickedLines
-      : deselectClosedMonths(preview, tickedLines);
+      ? checkedLines
+      : deselectClosedMonths(preview, checkedLines);
 
   function toggleLine(line: number) {
-    const lines = new Set(tickedLines);
+    const lines = new Set(checkedLines);
     if (lines.has(line)) lines.delete(line);
     else lines.add(line);
-    setTickedLines(lines);
+    setCheckedLines(lines);
   }
 
   function renderItem(item: PreviewItem) {

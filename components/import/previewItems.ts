@@ -3,7 +3,7 @@ import type { ImportCandidate } from '@/lib/kakeibo/csv/candidates';
 import type { ImportPreview } from '@/lib/kakeibo/csv/preview';
 import type { RowProblem } from '@/lib/kakeibo/csv/records';
 
-type GroupName = 'leftOut' | 'unticked' | 'shortened' | 'ready';
+type GroupName = 'rejected' | 'unchecked' | 'shortened' | 'ready';
 
 type Row =
   { kind: 'problem'; problem: RowProblem } | { kind: 'candidate'; candidate: ImportCandidate };
@@ -27,7 +27,7 @@ function buildGroup(groupName: GroupName, rows: Row[]): PreviewItem[] {
 }
 
 function getGroupName(candidate: ImportCandidate): GroupName {
-  if (candidate.exclusionReason) return 'unticked';
+  if (candidate.exclusionReason) return 'unchecked';
   return candidate.isNoteShortened || candidate.hasShortenedTag ? 'shortened' : 'ready';
 }
 
@@ -43,10 +43,10 @@ export function buildPreviewItems({ problems, candidates }: ImportPreview): Prev
 
   return [
     ...buildGroup(
-      'leftOut',
+      'rejected',
       problems.map((problem) => ({ kind: 'problem', problem })),
     ),
-    ...buildCandidateGroup('unticked'),
+    ...buildCandidateGroup('unchecked'),
     ...buildCandidateGroup('shortened'),
     ...buildCandidateGroup('ready'),
   ];

@@ -42,6 +42,7 @@ export function MonthPickerDialog({ selectedMonth, onSelect, onDismiss }: Props)
       }
     >
       <Stepper
+        periodName={String(year)}
         previous={{ label: t('previousPeriod.year'), onPress: () => setYear(year - 1) }}
         next={{ label: t('nextPeriod.year'), onPress: () => setYear(year + 1) }}
       >

@@ -31,6 +31,7 @@ export function MonthStepper({ month }: Props) {
 
   return (
     <Stepper
+      periodName={formatMonthTitle(month)}
       previous={{
         label: t('previousPeriod.month'),
         onPress: () => showMonth(shiftMonth(month, -1)),

@@ -1,37 +1,14 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
 import { NavigationRow } from '@/components/ui/NavigationRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { replaceFilter } from '@/hooks/store/entryFilterSlice';
-import { useAction } from '@/hooks/useAction';
-import { useRequestConfirmation } from '@/hooks/useConfirm';
-import { useJournal } from '@/hooks/useJournal';
-import { useShowToast } from '@/hooks/useToast';
-import { eraseEverything } from '@/lib/journal/erase';
+import { useEraseJournal } from '@/hooks/useEraseJournal';
 
 export function DataRows() {
   const { t } = useTranslation();
-  const journal = useJournal();
-  const dispatch = useDispatch();
-  const showToast = useShowToast();
-  const requestConfirmation = useRequestConfirmation();
-  const { runAction } = useAction();
-
-  async function eraseIfConfirmed() {
-    const isConfirmed = await requestConfirmation({
-      title: t('erase.confirmTitle'),
-      message: t('erase.confirmMessage'),
-      confirmLabel: t('erase.title'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await eraseEverything(journal);
-    dispatch(replaceFilter({}));
-    showToast({ message: t('erase.done') });
-  }
+  const eraseJournal = useEraseJournal();
 
   return (
     <Section title={t('settings.dataSection')}>
@@ -55,7 +32,7 @@ export function DataRows() {
           isDestructive
           icon="trash-can-outline"
           title={t('erase.title')}
-          onPress={() => runAction(eraseIfConfirmed)}
+          onPress={eraseJournal}
         />
       </RowGroup>
     </Section>

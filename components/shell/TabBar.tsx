@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useColors } from '@/hooks/useColors';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { MAX_COLUMN_WIDTH, SPACING } from '@/lib/theme/metrics';
 import { FONT_FAMILIES } from '@/lib/theme/typography';
 
@@ -23,6 +25,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const activeRouteName = state.routes[state.index]?.name;
+  const isFocused = useIsFocused();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // The keyboard of a modal above the tabs must not move the screen behind it.
+  if (isFocused && isKeyboardVisible) return null;
 
   return (
     <View

@@ -38,6 +38,7 @@ export function PeriodControls({ selection }: Props) {
         onChange={selection.selectUnit}
       />
       <Stepper
+        periodName={periodName}
         previous={{ label: t(`previousPeriod.${period.unit}`), onPress: selection.selectPrevious }}
         next={{ label: t(`nextPeriod.${period.unit}`), onPress: selection.selectNext }}
       >

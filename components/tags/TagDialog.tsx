@@ -20,7 +20,7 @@ function TagForm({ onDismiss, ...formOptions }: Props) {
   return (
     <DialogContent
       title={formOptions.tag ? t('tags.edit') : t('tags.new')}
-      hasAutoFocusField
+      isForm
       onDismiss={onDismiss}
       actions={
         <>

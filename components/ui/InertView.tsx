@@ -4,7 +4,7 @@ type Props = ViewProps & { isInert: boolean };
 
 /** While `isInert`, its children are hidden from screen readers and take no touch or key focus. */
 export function InertView({ isInert, style, ...viewProps }: Props) {
-  // React Native's types omit `inert`, which removes the children from the tab order.
+  // Only a browser reads `inert`, which removes the children from its tab order.
   const inertProps = { 'aria-hidden': isInert, inert: isInert };
   return (
     <View

@@ -2,19 +2,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton';
+import { LiveRegion } from './LiveRegion';
 
 type Step = { label: string; onPress: () => void; disabled?: boolean };
 
-type Props = { previous: Step; next: Step; children: ReactNode };
+type Props = { periodName: string; previous: Step; next: Step; children: ReactNode };
 
 /** Chevrons at both edges around the name of a period. */
-export function Stepper({ previous, next, children }: Props) {
+export function Stepper({ periodName, previous, next, children }: Props) {
   return (
     <View style={styles.row}>
       <IconButton icon="chevron-left" {...previous} />
-      <View aria-live="polite" style={styles.center}>
+      <LiveRegion text={periodName} style={styles.center}>
         {children}
-      </View>
+      </LiveRegion>
       <IconButton icon="chevron-right" {...next} />
     </View>
   );

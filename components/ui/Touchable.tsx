@@ -1,5 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import {
+  Platform,
   StyleSheet,
   type AccessibilityProps,
   type StyleProp,
@@ -12,6 +13,9 @@ import { useColors } from '@/hooks/useColors';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
 
 import { recordPressedElement } from './focus';
+
+/** VoiceOver would not announce these as controls. */
+const ROLES_WITHOUT_IOS_TRAIT = ['tab', 'menuitem'];
 
 type Props = AccessibilityProps & {
   onPress: () => void;
@@ -35,7 +39,7 @@ export function Touchable({ role = 'button', onPress, disabled, style, children,
   return (
     <TouchableRipple
       ref={ref}
-      role={role}
+      role={Platform.OS === 'ios' && ROLES_WITHOUT_IOS_TRAIT.includes(role) ? 'button' : role}
       borderless
       rippleColor={colors.pressed}
       underlayColor={colors.pressed}

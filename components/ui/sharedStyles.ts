@@ -8,8 +8,6 @@ export const sharedStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.item },
   tightRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.inner, flexShrink: 1 },
   rowPadding: { paddingHorizontal: SPACING.rowInset, paddingVertical: SPACING.item },
-  /** For a text input, whose caret shows focus, and for a heading that is focused from code. */
-  noOutline: { outlineWidth: 0, outlineStyle: 'solid' },
   stack: { gap: SPACING.inner },
   /** A name at left and an amount at right. The amount moves to its own line rather than being cut. */
   spreadRow: {

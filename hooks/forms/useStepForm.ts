@@ -80,6 +80,7 @@ export function useStepForm<Values extends FormikValues, Name extends string>(
     stepProps: {
       stepIndex,
       stepCount: steps.length,
+      submitCount: form.submitCount,
       onBack: () => runFormAction(async () => changeStep(stepIndex - 1, form.values)),
       onNext: () => runFormAction(submitStep),
     },

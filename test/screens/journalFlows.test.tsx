@@ -12,6 +12,7 @@ import {
   launchApp,
   pressButton,
   pressControl,
+  pressTab,
   readTables,
   runAndFlush,
   waitForPathname,
@@ -230,16 +231,16 @@ describe('tabs', () => {
       ['Settings', 'Your data'],
       ['Month', 'Latest entries'],
     ]) {
-      await pressControl('tab', tabName);
+      await pressTab(tabName);
       expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     }
   });
 
   test('an unfocused tab reads again when it is focused, not on each write', async () => {
     await launchWithPlan();
-    await pressControl('tab', 'Stats');
+    await pressTab('Stats');
     await screen.findByText('No entries in this period');
-    await pressControl('tab', 'Month');
+    await pressTab('Month');
     const executeQuery = jest.spyOn(getLatestConnection(), 'executeQuery');
     // Only Stats reads the previous month, for its comparison.
     const countStatsQueries = () =>
@@ -250,7 +251,7 @@ describe('tabs', () => {
     expect(await screen.findByTestId('month-remaining')).toHaveTextContent('€770.00');
     expect(countStatsQueries()).toBe(0);
 
-    await pressControl('tab', 'Stats');
+    await pressTab('Stats');
     expect(await screen.findByText('By category')).toBeOnTheScreen();
     expect(countStatsQueries()).toBeGreaterThan(0);
   });
@@ -281,4 +282,21 @@ describe('storage failures', () => {
 
     expect(await screen.findByTestId('month-remaining')).toHaveTextContent('€800.00');
   });
+});
+
+test('Save still works after a discard prompt replaces a delete prompt', async () => {
+  const services = await createInstall((journal) =>
+    saveEntry(journal, buildExpense({ note: 'Bread' })),
+  );
+  await launchApp(services);
+  await pressButton(/Bread/);
+  await fillField('Amount', '25');
+  await pressButton('Delete');
+  await runAndFlush(() => router.back());
+  await pressButton('Keep editing');
+
+  await pressButton('Save');
+
+  await waitForPathname('/');
+  expect(readTables(services).entries).toMatchObject([{ amount_minor: 2500 }]);
 });

@@ -6,7 +6,7 @@ import {
   screen,
   waitFor,
 } from 'expo-router/testing-library';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 
 import { ServicesContext } from '@/hooks/useServices';
 import type { Journal } from '@/lib/journal/journal';
@@ -59,6 +59,10 @@ export function quitApp() {
 export async function pressControl(role: string, name: string | RegExp) {
   const control = await screen.findByRole(role, { name });
   await runAndFlush(() => fireEvent.press(control));
+}
+
+export function pressTab(name: string) {
+  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }
 
 export function pressButton(name: string | RegExp) {

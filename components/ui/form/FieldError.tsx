@@ -1,4 +1,4 @@
-import { use, useEffect, useEffectEvent, useRef } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useRef } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '../Icon';
@@ -7,18 +7,21 @@ import { sharedStyles } from '../sharedStyles';
 import { Typography } from '../Typography';
 import { useAnnouncement } from '../useAnnouncement';
 
+export const SubmitCountContext = createContext(0);
+
 type Props = { message: string | undefined; style?: StyleProp<ViewStyle> };
 
-/** Announces `message` and scrolls it into view when it appears. */
+/** Announces `message` and scrolls it into view when it appears and at each submit. */
 export function FieldError({ message, style }: Props) {
   const ref = useRef<View>(null);
   const revealField = use(RevealFieldContext);
+  const submitCount = use(SubmitCountContext);
   const revealError = useEffectEvent(() => revealField(ref.current));
 
-  useAnnouncement(message);
+  useAnnouncement(message, submitCount);
   useEffect(() => {
     if (message) revealError();
-  }, [message]);
+  }, [message, submitCount]);
 
   if (!message) return null;
   return (

@@ -8,7 +8,6 @@ import { FONT_FAMILIES, TEXT_STYLES } from '@/lib/theme/typography';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
-import { sharedStyles } from '../sharedStyles';
 
 type Props = { label: string; value: string; onChangeText: (text: string) => void };
 
@@ -30,7 +29,7 @@ export function SearchField({ label, value, onChangeText }: Props) {
         returnKeyType="search"
         value={value}
         onChangeText={onChangeText}
-        style={[styles.input, sharedStyles.noOutline, { color: colors.text }]}
+        style={[styles.input, { color: colors.text }]}
       />
       {value !== '' && (
         <IconButton icon="close" label={t('common.clearSearch')} onPress={() => onChangeText('')} />

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useActiveColorScheme, useColors } from '@/hooks/useColors';
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
-import { FONT_FAMILIES, TEXT_STYLES } from '@/lib/theme/typography';
+import { TEXT_STYLES } from '@/lib/theme/typography';
 
 import { RevealFieldContext } from '../screen/useScrollReveal';
 import { sharedStyles } from '../sharedStyles';
@@ -43,8 +43,13 @@ export function TextField({
     if (hasFocus) revealField(containerRef.current);
   }
 
+  /** A multiline field grows as the user types. */
+  function revealIfFocused() {
+    if (isFocused) revealField(containerRef.current);
+  }
+
   return (
-    <View ref={containerRef} collapsable={false} style={styles.field}>
+    <View ref={containerRef} collapsable={false} onLayout={revealIfFocused} style={styles.field}>
       <View style={sharedStyles.spreadRow}>
         <Typography aria-hidden variant="caption" color={isFocused ? 'text' : 'muted'}>
           {label}
@@ -67,9 +72,7 @@ export function TextField({
           onBlur={() => changeFocus(false)}
           style={[
             styles.input,
-            sharedStyles.noOutline,
             { color: colors.text },
-            inputProps.value === '' && styles.placeholder,
             inputProps.multiline && styles.multiline,
             style,
           ]}
@@ -95,7 +98,6 @@ const styles = StyleSheet.create({
     fontFamily: TEXT_STYLES.heading.fontFamily,
     fontSize: TEXT_STYLES.heading.fontSize,
   },
-  placeholder: { fontFamily: FONT_FAMILIES.regular },
   multiline: { paddingVertical: SPACING.item, textAlignVertical: 'top' },
   error: { paddingBottom: SPACING.item },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,7 +7,6 @@ import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { Card } from '../Card';
-import { KeyboardAvoider } from '../screen/KeyboardAvoider';
 import { Backdrop } from './Backdrop';
 import { ModalTitle } from './ModalTitle';
 import { ToastOutlet } from './ToastOutlet';
@@ -18,30 +17,31 @@ type Props = {
   actions: ReactNode;
   /** Called for a tap outside and for the back gesture. Without it, only `actions` close the dialog. */
   onDismiss?: () => void;
-  /** Leaves the initial focus to a field with `autoFocus`. */
-  hasAutoFocusField?: boolean;
+  /** A form's field takes the initial focus, and a tap outside hides only the keyboard. */
+  isForm?: boolean;
   children: ReactNode;
 };
 
 /** A dialog for a caller that supplies the Portal itself. */
-export function DialogContent({ title, actions, onDismiss, hasAutoFocusField, children }: Props) {
+export function DialogContent({ title, actions, onDismiss, isForm, children }: Props) {
   const insets = useSafeAreaInsets();
   const focusOnce = useModalFocus();
   useAndroidBack(true, () => onDismiss?.());
 
   return (
-    <KeyboardAvoider>
-      <Backdrop onPress={onDismiss} />
+    <>
+      <Backdrop onPress={isForm ? Keyboard.dismiss : onDismiss} />
       <View style={[styles.viewport, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <View
           role="dialog"
           aria-modal
           aria-label={title}
+          collapsable={false}
           onAccessibilityEscape={onDismiss}
           style={styles.dialog}
         >
           <Card background="page" style={styles.card}>
-            <ModalTitle ref={hasAutoFocusField ? undefined : focusOnce}>{title}</ModalTitle>
+            <ModalTitle ref={isForm ? undefined : focusOnce}>{title}</ModalTitle>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
@@ -50,7 +50,7 @@ export function DialogContent({ title, actions, onDismiss, hasAutoFocusField, ch
         </View>
         <ToastOutlet position={{ bottom: SPACING.inner }} />
       </View>
-    </KeyboardAvoider>
+    </>
   );
 }
 

@@ -44,8 +44,9 @@ export function Menu({ label, items, onDismiss }: Props) {
         role="menu"
         aria-label={label}
         tabIndex={-1}
+        collapsable={false}
         onAccessibilityEscape={onDismiss}
-        style={[styles.menu, sharedStyles.noOutline, position]}
+        style={[styles.menu, position]}
       >
         <Surface elevation={3} style={[styles.surface, { borderColor: colors.border }]}>
           {items.map((item) => (

@@ -1,7 +1,6 @@
 import type { Ref } from 'react';
 import { View } from 'react-native';
 
-import { sharedStyles } from '../sharedStyles';
 import { Typography } from '../Typography';
 
 type Props = { ref?: Ref<View>; children: string };
@@ -9,7 +8,7 @@ type Props = { ref?: Ref<View>; children: string };
 /** A heading that can take focus when its dialog or sheet opens. */
 export function ModalTitle({ ref, children }: Props) {
   return (
-    <View ref={ref} accessible tabIndex={-1} style={sharedStyles.noOutline}>
+    <View ref={ref} accessible tabIndex={-1}>
       <Typography role="heading" variant="title">
         {children}
       </Typography>

@@ -1,22 +1,17 @@
 import { useIsFocused } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ScreenWidthContext } from '@/hooks/useColumn';
 import { ConfirmContext, type Confirmation } from '@/hooks/useConfirm';
 
-import { Button } from '../Button';
-import { FigureRow } from '../FigureRow';
 import { InertView } from '../InertView';
-import { RowGroup } from '../RowGroup';
+import { KeyboardAvoider } from '../screen/KeyboardAvoider';
 import { sharedStyles } from '../sharedStyles';
-import { Typography } from '../Typography';
-import { Dialog } from './Dialog';
+import { ConfirmDialog } from './ConfirmDialog';
 import { SetModalCountContext } from './useModalFocus';
-
-type PendingConfirmation = Confirmation & { resolve: (isConfirmed: boolean) => void };
 
 type Props = { children: ReactNode };
 
@@ -25,57 +20,47 @@ type Props = { children: ReactNode };
  * controller with its own safe area, so a single host at the root would draw behind it.
  */
 export function OverlayHost({ children }: Props) {
-  const { t } = useTranslation();
   const isFocused = useIsFocused();
   const [modalCount, setModalCount] = useState(0);
-  const [pending, setPending] = useState<PendingConfirmation | null>(null);
+  const [screenWidth, setScreenWidth] = useState<number | null>(null);
+  const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
+  const resolveRef = useRef<(isConfirmed: boolean) => void>(null);
 
-  function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+  function requestConfirmation(newConfirmation: Confirmation): Promise<boolean> {
     Keyboard.dismiss();
-    return new Promise((resolve) => setPending({ ...confirmation, resolve }));
+    // iOS lets a swipe ask to discard the form while another confirmation is open.
+    resolveRef.current?.(false);
+    setConfirmation(newConfirmation);
+    return new Promise((resolve) => {
+      resolveRef.current = resolve;
+    });
   }
 
   function answerConfirmation(isConfirmed: boolean) {
-    setPending(null);
-    pending?.resolve(isConfirmed);
+    setConfirmation(null);
+    resolveRef.current?.(isConfirmed);
   }
 
   return (
     <SafeAreaProvider>
       <SetModalCountContext value={setModalCount}>
         <ConfirmContext value={requestConfirmation}>
-          <Portal.Host>
-            <InertView isInert={modalCount > 0 || !isFocused} style={sharedStyles.fill}>
-              {children}
-            </InertView>
-            {pending && (
-              <Dialog
-                title={pending.title}
-                onDismiss={() => answerConfirmation(false)}
-                actions={
-                  <>
-                    <Button
-                      label={pending.cancelLabel ?? t('common.cancel')}
-                      onPress={() => answerConfirmation(false)}
-                    />
-                    <Button
-                      variant="filled"
-                      label={pending.confirmLabel}
-                      isDestructive={pending.isDestructive}
-                      onPress={() => answerConfirmation(true)}
-                    />
-                  </>
-                }
-              >
-                <RowGroup>
-                  {pending.details?.map((detail) => (
-                    <FigureRow key={detail.label} {...detail} />
-                  ))}
-                </RowGroup>
-                <Typography color="muted">{pending.message}</Typography>
-              </Dialog>
-            )}
-          </Portal.Host>
+          <ScreenWidthContext value={screenWidth}>
+            <KeyboardAvoider isEnabled={isFocused}>
+              <Portal.Host>
+                <InertView
+                  isInert={modalCount > 0 || !isFocused}
+                  style={sharedStyles.fill}
+                  onLayout={(event) => setScreenWidth(event.nativeEvent.layout.width)}
+                >
+                  {children}
+                </InertView>
+                {confirmation && (
+                  <ConfirmDialog confirmation={confirmation} onAnswer={answerConfirmation} />
+                )}
+              </Portal.Host>
+            </KeyboardAvoider>
+          </ScreenWidthContext>
         </ConfirmContext>
       </SetModalCountContext>
     </SafeAreaProvider>

@@ -43,6 +43,7 @@ export function Sheet({ title, actions, onDismiss, children }: Props) {
           role="dialog"
           aria-modal
           aria-label={title}
+          collapsable={false}
           onAccessibilityEscape={onDismiss}
           style={[styles.sheet, { backgroundColor: colors.page }]}
         >

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { SPACING } from '@/lib/theme/metrics';
@@ -56,6 +56,7 @@ export function ListScreen<Item extends ListItem>(props: Props<Item>) {
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         onEndReachedThreshold={END_REACHED_THRESHOLD}
         onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
+        onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom }}
         ListHeaderComponent={

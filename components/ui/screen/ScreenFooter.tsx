@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '@/hooks/useColors';
 import { useColumn } from '@/hooks/useColumn';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { SPACING } from '@/lib/theme/metrics';
 
 type Props = { children: ReactNode };
@@ -12,7 +13,10 @@ type Props = { children: ReactNode };
 export function ScreenFooter({ children }: Props) {
   const colors = useColors();
   const { margin } = useColumn();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.item);
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useIsKeyboardVisible()
+    ? SPACING.inner
+    : Math.max(insets.bottom, SPACING.item);
 
   return (
     <View

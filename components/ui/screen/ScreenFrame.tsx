@@ -17,7 +17,6 @@ import { InertView } from '../InertView';
 import { ToastOutlet } from '../overlay/ToastOutlet';
 import { sharedStyles } from '../sharedStyles';
 import { ScrollOffsetContext } from './collapseProgress';
-import { KeyboardAvoider } from './KeyboardAvoider';
 
 export type ScreenSlots = {
   headerLeft?: ReactNode;
@@ -29,7 +28,7 @@ export type ScreenSlots = {
 
 type Props = ScreenSlots & { scrollOffset: SharedValue<number>; children: ReactNode };
 
-/** Surrounds scrolling content with safe areas, keyboard avoidance, header buttons and toasts. */
+/** Surrounds scrolling content with safe areas, header buttons and toasts. */
 export function ScreenFrame({
   scrollOffset,
   headerLeft,
@@ -50,22 +49,18 @@ export function ScreenFrame({
 
   return (
     <InertView isInert={!isFocused} style={[sharedStyles.fill, { backgroundColor: colors.page }]}>
-      <KeyboardAvoider>
-        <View style={[sharedStyles.fill, { marginTop: insets.top }]}>
-          <ScrollOffsetContext value={scrollOffset}>
-            <View style={[styles.headerSlot, { left: margin - SPACING.inner }]}>{headerLeft}</View>
-            <View style={[styles.headerSlot, { right: margin - SPACING.inner }]}>
-              {headerRight}
-            </View>
-            {children}
-          </ScrollOffsetContext>
-          <View style={[styles.floating, { right: margin, bottom: bottomInset + SPACING.section }]}>
-            {floatingButton}
-          </View>
-          {isFocused && <ToastOutlet position={toastPosition} />}
+      <View style={[sharedStyles.fill, { marginTop: insets.top }]}>
+        <ScrollOffsetContext value={scrollOffset}>
+          <View style={[styles.headerSlot, { left: margin - SPACING.inner }]}>{headerLeft}</View>
+          <View style={[styles.headerSlot, { right: margin - SPACING.inner }]}>{headerRight}</View>
+          {children}
+        </ScrollOffsetContext>
+        <View style={[styles.floating, { right: margin, bottom: bottomInset + SPACING.section }]}>
+          {floatingButton}
         </View>
-        {footer}
-      </KeyboardAvoider>
+        {isFocused && <ToastOutlet position={toastPosition} />}
+      </View>
+      {footer}
     </InertView>
   );
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColumn } from '@/hooks/useColumn';
 import { FLOATING_BUTTON_CLEARANCE, SPACING } from '@/lib/theme/metrics';
 
+import { SubmitCountContext } from '../form/FieldError';
 import { ScreenFrame, type ScreenSlots } from './ScreenFrame';
 import { ScreenTitle } from './ScreenTitle';
 import { RevealFieldContext, useScrollReveal } from './useScrollReveal';
@@ -22,10 +23,12 @@ type Props = ScreenSlots & {
   title: string;
   /** The screen scrolls back to the top when this changes. */
   pageKey?: string | number;
+  /** Each change has the field errors shown and announced again. */
+  submitCount?: number;
   children: ReactNode;
 };
 
-export function ScrollScreen({ title, pageKey, children, ...slots }: Props) {
+export function ScrollScreen({ title, pageKey, submitCount = 0, children, ...slots }: Props) {
   const scrollViewRef = useRef<Animated.ScrollView>(null);
   const contentRef = useRef<View>(null);
   const scrollOffset = useSharedValue(0);
@@ -52,7 +55,9 @@ export function ScrollScreen({ title, pageKey, children, ...slots }: Props) {
         <View ref={contentRef} collapsable={false} style={contentPadding}>
           <ScreenTitle>{title}</ScreenTitle>
           <View style={styles.sections}>
-            <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
+            <RevealFieldContext value={revealField}>
+              <SubmitCountContext value={submitCount}>{children}</SubmitCountContext>
+            </RevealFieldContext>
           </View>
         </View>
       </Animated.ScrollView>

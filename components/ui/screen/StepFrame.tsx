@@ -6,7 +6,6 @@ import { useColors } from '@/hooks/useColors';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { moveFocus } from '../focus';
-import { sharedStyles } from '../sharedStyles';
 import { Typography } from '../Typography';
 import { CloseButton } from './LeaveButton';
 import { ScrollScreen } from './ScrollScreen';
@@ -20,6 +19,7 @@ type Props = {
   hint: string;
   stepIndex: number;
   stepCount: number;
+  submitCount: number;
   onBack: () => void;
   onNext: () => void;
   children: ReactNode;
@@ -33,6 +33,7 @@ export function StepFrame({
   hint,
   stepIndex,
   stepCount,
+  submitCount,
   onBack,
   onNext,
   children,
@@ -48,6 +49,7 @@ export function StepFrame({
     <ScrollScreen
       title={title}
       pageKey={stepIndex}
+      submitCount={submitCount}
       headerLeft={<CloseButton />}
       footer={
         <StepFooter
@@ -74,12 +76,7 @@ export function StepFrame({
         ))}
       </View>
       {preface}
-      <View
-        ref={questionRef}
-        accessible
-        tabIndex={-1}
-        style={[styles.question, sharedStyles.noOutline]}
-      >
+      <View ref={questionRef} accessible tabIndex={-1} style={styles.question}>
         <Typography role="heading" variant="title">
           {question}
         </Typography>

@@ -432,8 +432,8 @@ export const de: Language = {
       dateOrders: { dayFirst: 'Tag zuerst', monthFirst: 'Monat zuerst', yearFirst: 'Jahr zuerst' },
       expenseSigns: { negative: 'Beträge mit Minuszeichen', positive: 'Beträge ohne Minuszeichen' },
       groups: {
-        leftOut: 'Ausgelassen',
-        unticked: 'Zum Importieren auswählen',
+        rejected: 'Ausgelassen',
+        unchecked: 'Zum Importieren auswählen',
         shortened: 'Gekürzt',
         ready: 'Bereit',
       },

@@ -423,8 +423,8 @@ export const en = {
       dateOrders: { dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first' },
       expenseSigns: { negative: 'Those with a minus sign', positive: 'Those without a minus sign' },
       groups: {
-        leftOut: 'Left out',
-        unticked: 'Tick to include',
+        rejected: 'Left out',
+        unchecked: 'Tick to include',
         shortened: 'Shortened',
         ready: 'Ready',
       },

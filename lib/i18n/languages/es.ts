@@ -437,8 +437,8 @@ export const es: Language = {
         positive: 'Los que no llevan signo menos',
       },
       groups: {
-        leftOut: 'Excluidas',
-        unticked: 'Marca para incluir',
+        rejected: 'Excluidas',
+        unchecked: 'Marca para incluir',
         shortened: 'Acortadas',
         ready: 'Listas',
       },

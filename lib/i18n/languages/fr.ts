@@ -445,8 +445,8 @@ export const fr: Language = {
         positive: 'Les montants sans signe moins',
       },
       groups: {
-        leftOut: 'Écartées',
-        unticked: 'Cochez pour inclure',
+        rejected: 'Écartées',
+        unchecked: 'Cochez pour inclure',
         shortened: 'Raccourcies',
         ready: 'Prêtes',
       },

@@ -447,8 +447,8 @@ export const it: Language = {
         positive: 'Quelli senza il segno meno',
       },
       groups: {
-        leftOut: 'Escluse',
-        unticked: 'Seleziona per includere',
+        rejected: 'Escluse',
+        unchecked: 'Seleziona per includere',
         shortened: 'Accorciate',
         ready: 'Pronte',
       },

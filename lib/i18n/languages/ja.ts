@@ -410,8 +410,8 @@ export const ja: Language = {
       dateOrders: { dayFirst: '日・月・年', monthFirst: '月・日・年', yearFirst: '年・月・日' },
       expenseSigns: { negative: 'マイナス記号のある金額', positive: 'マイナス記号のない金額' },
       groups: {
-        leftOut: '対象外',
-        unticked: '選択して取り込む',
+        rejected: '対象外',
+        unchecked: '選択して取り込む',
         shortened: '短縮あり',
         ready: '取り込み可能',
       },
