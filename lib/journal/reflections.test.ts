@@ -105,6 +105,15 @@ describe('a reopened month', () => {
     });
   });
 
+  test('stores a new correction as a reflection in progress', async () => {
+    await saveReflectionAnswers(journal, MONTH, { ...answers, actualSavedMinor: 5000 });
+
+    expect((await getMonthReview(journal, MONTH)).reflection).toMatchObject({
+      actualSavedMinor: 5000,
+      completedAt: null,
+    });
+  });
+
   test('reports the computed saving instead of the confirmed one', async () => {
     await saveEntry(journal, buildExpense({ date: '2026-12-10', amountMinor: 10_000 }));
 

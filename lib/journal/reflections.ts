@@ -55,7 +55,7 @@ async function writeReflection(
   const review = await readMonthReview(repository, write.month);
   if (!review) throw new JournalError('notFound', `Month ${write.month} has no finished plan`);
 
-  const { plan, figures, reflection, existingAmountsMinor } = review;
+  const { plan, figures, existingAmountsMinor } = review;
   const today = getToday(journal);
   assertInput(
     canReflectOn(plan, today),
@@ -63,7 +63,7 @@ async function writeReflection(
   );
   const denomination = await repository.getSettings();
   const answers = validateAnswers(write.answers, { denomination, existingAmountsMinor });
-  const completedAt = write.completedAt ?? reflection?.completedAt ?? null;
+  const completedAt = write.completedAt ?? null;
   // Until the month is closed only a correction is stored, so the computed saving stays current.
   const isUncorrected = !completedAt && answers.actualSavedMinor === figures.savedMinor;
   await repository.saveReflection({
