@@ -129,5 +129,5 @@ test('New tag keeps the half-typed entry and selects the tag', async ({ app }) =
 
   await expect(app.getControl('checkbox', '🎁 Gifts')).toBeChecked();
   await app.editor.pressSave();
-  await expect(app.entries.rows).toHaveText([/Atlas.*Culture · 🎁 Gifts.*€18\.00/]);
+  await expect(app.entries.rows).toHaveText([/Atlas.*Culture · 🎁\sGifts.*€18\.00/]);
 });

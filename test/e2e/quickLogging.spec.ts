@@ -42,7 +42,7 @@ test('a repeated expense takes three taps and no typing', async ({ app }) => {
 
   expect(tapCount).toBe(3);
   await expect(app.entries.rows).toHaveText([
-    /Coffee.*Today · Wants · 💼 Work.*€3\.20/,
+    /Coffee.*Today · Wants · 💼\sWork.*€3\.20/,
     /Coffee.*Yesterday/,
   ]);
 });
@@ -87,7 +87,7 @@ test('Log again today copies an entry and keeps the original', async ({ app }) =
   await app.selectMenuItem('Log again today');
 
   await expect(app.entries.rows).toHaveText([
-    /Coffee.*Today · Wants · 💼 Work.*€3\.20/,
-    /Coffee.*Yesterday · Wants · 💼 Work.*€3\.20/,
+    /Coffee.*Today · Wants · 💼\sWork.*€3\.20/,
+    /Coffee.*Yesterday · Wants · 💼\sWork.*€3\.20/,
   ]);
 });
