@@ -28,24 +28,24 @@ type Props = { preview: ImportPreview; onBack: () => void; onImported: () => voi
 
 export function PreviewScreen({ preview, onBack, onImported }: Props) {
   const { t } = useTranslation();
-  const [checkedLines, setCheckedLines] = useState(preview.defaultSelection);
+  const [checkedIds, setCheckedIds] = useState(preview.defaultSelection);
   const [reopenMonths, setReopenMonths] = useState(false);
   const { isImporting, writtenCount, startImport, cancelImport } = useImportCommit(preview, {
     onImported,
     onStale: onBack,
   });
 
-  const { closedMonths } = sumSelection(preview, checkedLines);
+  const { closedMonths } = sumSelection(preview, checkedIds);
   const selection =
     reopenMonths || closedMonths.length === 0
-      ? checkedLines
-      : deselectClosedMonths(preview, checkedLines);
+      ? checkedIds
+      : deselectClosedMonths(preview, checkedIds);
 
-  function toggleLine(line: number) {
-    const lines = new Set(checkedLines);
-    if (lines.has(line)) lines.delete(line);
-    else lines.add(line);
-    setCheckedLines(lines);
+  function toggleCandidate(id: number) {
+    const ids = new Set(checkedIds);
+    if (ids.has(id)) ids.delete(id);
+    else ids.add(id);
+    setCheckedIds(ids);
   }
 
   function renderItem(item: PreviewItem) {
@@ -72,11 +72,11 @@ export function PreviewScreen({ preview, onBack, onImported }: Props) {
         ) : (
           <CandidateRow
             candidate={item.candidate}
-            isSelected={selection.has(item.candidate.line)}
+            isSelected={selection.has(item.candidate.id)}
             isInClosedMonth={
               !reopenMonths && closedMonths.includes(getMonthOf(item.candidate.date))
             }
-            onToggle={() => toggleLine(item.candidate.line)}
+            onToggle={() => toggleCandidate(item.candidate.id)}
           />
         )}
       </CardSegment>

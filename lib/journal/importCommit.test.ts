@@ -68,7 +68,7 @@ describe('commitImport', () => {
   test('imports an excluded row that the user selects', async () => {
     const preview = await previewContents(journal, `${HEADER}${COFFEE}2027-01-05,-9,Transfer,`);
 
-    await commitImport(journal, preview, { selection: new Set([3]) });
+    await commitImport(journal, preview, { selection: new Set([preview.candidates[1].id]) });
 
     expect(await listEntryValues(journal)).toMatchObject([{ note: 'Transfer' }]);
   });

@@ -13,7 +13,7 @@ import { ensureMonthsOpen, type ReopenOption } from './monthStatus';
 import { runWithSnapshot } from './snapshots';
 
 export type CommitOptions = ReopenOption & {
-  /** The lines to import. Defaults to the preview's `defaultSelection`. */
+  /** The ids of the candidates to import. Defaults to the preview's `defaultSelection`. */
   selection?: ReadonlySet<number>;
   onProgress?: (writtenCount: number, totalCount: number) => void;
   signal?: Pick<AbortSignal, 'aborted'>;
@@ -49,7 +49,7 @@ async function collectSelectedRows(
   const months = new Set<Month>();
   const tagNames = new Set<string>();
   await forEachInBatches(preview.candidates, (candidate) => {
-    if (!selection.has(candidate.line)) return;
+    if (!selection.has(candidate.id)) return;
     candidates.push(candidate);
     months.add(getMonthOf(candidate.date));
     for (const name of candidate.tagNames) tagNames.add(name);

@@ -1,6 +1,8 @@
 import { analyzeContents, previewContents } from '@/test/support/importSteps';
 import { openTestJournal } from '@/test/support/testJournal';
 
+import { commitImport } from './importCommit';
+
 const EXPENSE = { type: 'expense', amountMinor: 250, exclusionReason: null };
 const INCOME = { type: 'income', amountMinor: 9000, exclusionReason: null };
 
@@ -92,16 +94,70 @@ describe('a sheet with one amount column per category', () => {
   ];
 
   test('takes the category from the column that holds the amount', async () => {
-    expect((await previewLines(LINES)).candidates).toMatchObject([
+    expect((await previewLines(LINES.slice(0, 4))).candidates).toMatchObject([
       { ...INCOME, note: 'Pay' },
       { ...EXPENSE, category: 'wants', note: 'Tea' },
       { type: 'expense', amountMinor: 2000, note: 'Vet' },
     ]);
   });
 
-  test('reports a row with several amounts', async () => {
-    expect((await previewLines(LINES)).problems).toEqual([
-      { code: 'invalidAmount', line: 5, text: '10 / 5' },
+  test('yields one candidate per amount of a row', async () => {
+    expect((await previewLines(LINES)).candidates.slice(3)).toMatchObject([
+      { line: 5, category: 'needs', amountMinor: 1000, note: 'Market' },
+      { line: 5, category: 'wants', amountMinor: 500, note: 'Market' },
+    ]);
+  });
+
+  test('marks only the imported amount of a row as a duplicate', async () => {
+    const journal = await openTestJournal();
+    const contents = 'Date,Needs,Wants\n2027-01-08,5,5';
+    const preview = await previewContents(journal, contents);
+
+    await commitImport(journal, preview, { selection: new Set([preview.candidates[1].id]) });
+
+    expect((await previewContents(journal, contents)).candidates).toMatchObject([
+      { category: 'needs', exclusionReason: null },
+      { category: 'wants', exclusionReason: 'duplicate' },
+    ]);
+  });
+
+  test.each(['5x', '#REF!', '?'])(
+    'reports the cell %s and keeps the other amount',
+    async (text) => {
+      const preview = await previewLines(['Date,Needs,Wants', `2027-01-08,10,${text}`]);
+
+      expect(preview.problems).toEqual([{ code: 'invalidAmount', line: 2, text }]);
+      expect(preview.candidates).toMatchObject([{ category: 'needs', amountMinor: 1000 }]);
+    },
+  );
+
+  test.each(['-', '€ -', '0.00 EUR'])('does not report the unused cell %s', async (text) => {
+    expect((await previewLines([...LINES, `2027-01-09,Bus,,2,${text},,,50.50`])).problems).toEqual(
+      [],
+    );
+  });
+
+  test('reports an invalid date once for a row with several amounts', async () => {
+    expect((await previewLines([...LINES, 'Total,,90,10,7.50,,20,'])).problems).toEqual([
+      { code: 'invalidDate', line: 6, text: 'Total' },
+    ]);
+  });
+
+  test('does not import a column of daily totals', async () => {
+    const lines = ['Date,Needs,Wants,Daily total', '2027-01-08,10,5,15', '2027-01-09,,,0'];
+
+    expect((await previewLines(lines)).candidates).toMatchObject([
+      { amountMinor: 1000 },
+      { amountMinor: 500 },
+    ]);
+  });
+
+  test('does not take a type from a repeated header', async () => {
+    const section = ['Date,Needs,Wants,Income', '2027-01-05,2.50,,'];
+
+    expect((await previewLines([...section, ...section])).candidates).toMatchObject([
+      EXPENSE,
+      EXPENSE,
     ]);
   });
 });

@@ -22,7 +22,7 @@ async function listReasons(contents, options) {
 test('sums the selected rows', async () => {
   const preview = await previewContents(journal, `${HEADER}${COFFEE}${COFFEE}2027-01-06,50,,,`);
 
-  expect(sumSelection(preview, new Set([2, 4]))).toEqual({
+  expect(sumSelection(preview, new Set([0, 2]))).toEqual({
     entryCount: 2,
     spentMinor: 120,
     incomeMinor: 5000,
@@ -99,7 +99,7 @@ describe('rows that start unselected', () => {
 
     const preview = await previewContents(journal, HEADER + COFFEE.repeat(2002));
 
-    expect([...preview.defaultSelection]).toEqual([2003]);
+    expect([...preview.defaultSelection]).toEqual([2001]);
   });
 
   test('finds a duplicate under another category assignment', async () => {

@@ -13,6 +13,8 @@ export type ExclusionReason =
 
 /** A row in the form in which it would be stored. */
 export type ImportCandidate = Omit<EntryInput, 'tagIds'> & {
+  /** The index among the file's candidates. `line` is not unique: a row may hold several amounts. */
+  id: number;
   line: number;
   tagNames: string[];
   isNoteShortened: boolean;
@@ -84,6 +86,7 @@ export async function buildCandidates(
     const tagList = getTagList(joinTagSources(record.tagsText, fileCategory, isOwnExport));
     const reasonInText = isOwnExport ? null : findReasonInText(row);
     candidates.push({
+      id: candidates.length,
       line: record.line,
       date: row.date,
       type: category ? 'expense' : 'income',

@@ -23,7 +23,7 @@ export type ImportPreview = {
   denomination: Denomination;
   /** Every row that can be imported, in file order. */
   candidates: ImportCandidate[];
-  /** The lines of the candidates that have no `exclusionReason`. */
+  /** The ids of the candidates that have no `exclusionReason`. */
   defaultSelection: ReadonlySet<number>;
   /** The rows that cannot be imported, in file order. */
   problems: RowProblem[];
@@ -77,7 +77,7 @@ export async function buildPreview(
   await forEachInBatches(candidates, (candidate) => {
     if (duplicates.has(candidate)) candidate.exclusionReason = 'duplicate';
     if (!file.isOwnExport) candidate.exclusionReason ??= findReasonInPlan(candidate);
-    if (candidate.exclusionReason === null) defaultSelection.add(candidate.line);
+    if (candidate.exclusionReason === null) defaultSelection.add(candidate.id);
   });
 
   return {
@@ -99,8 +99,8 @@ export function sumSelection(
 ): SelectionTotals {
   const totals = { entryCount: 0, spentMinor: 0, incomeMinor: 0 };
   const months = new Set<Month>();
-  for (const { line, date, type, amountMinor } of preview.candidates) {
-    if (!selection.has(line)) continue;
+  for (const { id, date, type, amountMinor } of preview.candidates) {
+    if (!selection.has(id)) continue;
     totals.entryCount += 1;
     totals[type === 'expense' ? 'spentMinor' : 'incomeMinor'] += amountMinor;
     months.add(getMonthOf(date));
@@ -115,7 +115,7 @@ export function deselectClosedMonths(
 ): Set<number> {
   const closedMonths = new Set(preview.closedMonths);
   const remainingCandidates = preview.candidates.filter(
-    ({ line, date }) => selection.has(line) && !closedMonths.has(getMonthOf(date)),
+    ({ id, date }) => selection.has(id) && !closedMonths.has(getMonthOf(date)),
   );
-  return new Set(remainingCandidates.map(({ line }) => line));
+  return new Set(remainingCandidates.map(({ id }) => id));
 }

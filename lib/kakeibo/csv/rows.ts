@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 export type CsvRow = {
-  /** The line of the file on which the row starts, from 1. Unique, so it identifies the row. */
+  /** The line of the file on which the row starts, from 1. */
   line: number;
   cells: string[];
 };

@@ -1,4 +1,4 @@
-import { findCategoryColumns, mergeCategoryCells, mergeCategoryHeaders } from './categoryColumns';
+import { findCategoryColumns, mergeCategoryHeaders, splitCategoryCells } from './categoryColumns';
 import {
   assignColumnRole,
   countHeaderRoles,
@@ -17,7 +17,7 @@ export const MAX_CSV_BYTE_COUNT = 50 * 1024 * 1024;
 export type CsvTable = {
   delimiter: string;
   columns: CsvColumn[];
-  /** The non-empty rows below the header. */
+  /** The non-empty rows below the header. Those split from one row of the file share its `line`. */
   rows: CsvRow[];
   /** Rows above the header that hold a date and an amount, so may be more than a title. */
   rowsAboveHeader: CsvRow[];
@@ -139,7 +139,7 @@ function mergeCategoryColumns(table: CsvTable, header: CsvRow): CsvTable {
   if (columns.length === 0 || table.proposedMapping.includes('category')) return table;
 
   const mergedHeader = mergeCategoryHeaders(header, columns);
-  const mergedRows = table.rows.map((row) => mergeCategoryCells(row, columns));
+  const mergedRows = table.rows.flatMap((row) => splitCategoryCells(row, columns));
   const mergedTable = buildTable(mergedHeader, [mergedHeader, ...mergedRows], table.delimiter);
   const mapping = assignColumnRole(mergedTable.proposedMapping, 0, 'category');
   return {

@@ -95,6 +95,7 @@ export async function parseValues(
     const { text, numberText } = record.amount;
     const amountMinor = parseAmount(numberText);
     if (typeof amountMinor === 'string') return { code: amountMinor, line, text };
+    if (amountMinor === 0) return { code: 'zeroAmount', line, text };
     if (amountMinor > maxAmountMinor) return { code: 'amountTooLarge', line, text };
     const { type, typeEvidence } = readType(record);
     return { record, date, amountMinor, type, typeEvidence };
@@ -107,6 +108,15 @@ export async function parseValues(
     if ('code' in result) problems.push(result);
     else rows.push(result);
   });
-  problems.sort((first, second) => first.line - second.line);
-  return { categories: await listFileCategories(rows), rows, problems, denomination, isOwnExport };
+  const categories = await listFileCategories(rows);
+  return { categories, rows, problems: listDistinctProblems(problems), denomination, isOwnExport };
+}
+
+/** Sorts by line. A row with several amounts would otherwise repeat a problem such as its date. */
+function listDistinctProblems(problems: RowProblem[]): RowProblem[] {
+  const sortedProblems = [...problems].sort((first, second) => first.line - second.line);
+  return sortedProblems.filter(({ code, line, text }, index) => {
+    const previous = sortedProblems[index - 1];
+    return previous?.line !== line || previous.code !== code || previous.text !== text;
+  });
 }
