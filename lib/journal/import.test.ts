@@ -170,6 +170,7 @@ describe('rows left out', () => {
     ['missingDate', '', ',-5,EUR'],
     ['missingAmount', '', '2027-01-05,,EUR'],
     ['zeroAmount', '0.00', '2027-01-05,0.00,EUR'],
+    ['zeroAmount', '-5.551115123125783E-17', '2027-01-05,-5.551115123125783E-17,EUR'],
     ['invalidAmount', '1e9', '2027-01-05,1e9,EUR'],
     ['tooManyDecimals', '-0.001', '2027-01-05,-0.001,EUR'],
     ['amountTooLarge', '-10000000', '2027-01-05,-10000000,EUR'],

@@ -50,6 +50,23 @@ describe('parseMagnitude', () => {
     expect(parseMagnitude(splitAmountCell(text).numberText, ',', EUR)).toBe(expected);
   });
 
+  test.each([
+    ['0.30000000000000004', 30, EUR],
+    ['12.499999999999998', 1250, EUR],
+    ['0.0999999999999943', 10, EUR],
+    ['1.999,9999999999998', 200_000, EUR],
+    ['1100.0000000000002', 1100, JPY],
+  ])('removes the floating-point error from %s to read %s', (text, expected, denomination) => {
+    expect(parseMagnitude(text, '.', denomination)).toBe(expected);
+  });
+
+  test.each(['12.505', '12.504999999999999', '3.3333333333333335', '12.500000001'])(
+    'does not round %s',
+    (text) => {
+      expect(parseMagnitude(text, '.', EUR)).toBe('tooManyDecimals');
+    },
+  );
+
   test('does not read a fraction as grouping in a currency with no decimals', () => {
     expect(parseMagnitude('1.234', '.', JPY)).toBe('tooManyDecimals');
   });

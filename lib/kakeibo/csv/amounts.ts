@@ -26,6 +26,10 @@ const POSITIVE_SIGNS = ['', '+', 'CR'];
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 // In "12,-" the dash stands for zero cents and is not a sign.
 const DASH_FRACTION = /(\d[.,])-{1,2}(?!\d)/;
+// A double is exact to 15 significant digits, so its error appears only in a number that long.
+const MIN_FLOAT_DIGIT_COUNT = 15;
+// Excess decimals that put a number within a millionth of a minor unit of a valid amount.
+const FLOAT_ERROR_DIGITS = /^(?:0{6}|9{6})/;
 
 const CURRENCY_NAMES: Partial<Record<CurrencyCode, string[]>> = {
   EUR: ['euro', 'euros'],
@@ -115,6 +119,12 @@ export function findDecimalSeparator(numberText: string): DecimalSeparator | nul
   return isRepeated ? getOtherSeparator(lastSeparator) : lastSeparator;
 }
 
+/** Whether `excessDigits`, the decimals beyond those allowed, are a floating-point error. */
+function isFloatError(numberText: string, excessDigits: string): boolean {
+  const significantDigits = numberText.replace(/\D/g, '').replace(/^0+/, '');
+  return significantDigits.length >= MIN_FLOAT_DIGIT_COUNT && FLOAT_ERROR_DIGITS.test(excessDigits);
+}
+
 /** Returns minor units. `columnSeparator` applies only where `numberText` is ambiguous. */
 export function parseMagnitude(
   numberText: string,
@@ -124,14 +134,16 @@ export function parseMagnitude(
   const separator = findDecimalSeparator(numberText) ?? columnSeparator;
   const [integerPart, paddedFraction = '', ...extraParts] = numberText.split(separator);
   if (extraParts.length > 0 || /\D/.test(paddedFraction)) return 'invalidAmount';
-  const fractionPart = paddedFraction.replace(/0+$/, '');
-  if (fractionPart.length > denomination.storedDecimals) return 'tooManyDecimals';
+  const fractionDigits = paddedFraction.replace(/0+$/, '');
+  const fractionPart = fractionDigits.slice(0, denomination.storedDecimals);
+  const excessDigits = fractionDigits.slice(denomination.storedDecimals);
+  if (excessDigits !== '' && !isFloatError(numberText, excessDigits)) return 'tooManyDecimals';
 
   // The explicit separator forces any other mark to be read as grouping.
   const result = parseUnsignedAmount(`${integerPart || '0'}${separator}${fractionPart}`, {
     denomination,
     groupingSeparator: getOtherSeparator(separator),
   });
-  if (result.ok) return result.amountMinor;
+  if (result.ok) return result.amountMinor + (excessDigits.startsWith('9') ? 1 : 0);
   return result.issue === 'tooLarge' ? 'amountTooLarge' : 'invalidAmount';
 }
