@@ -9,12 +9,10 @@ import { runWithSnapshot } from './snapshots';
 export type OpenedJournal = { journal: Journal; settings: Settings };
 
 /** Erase clears the quarantine, so only an interrupted recovery leaves it beside an empty journal. */
-async function assertNoInterruptedRecovery({ database, files }: Journal): Promise<void> {
+export async function isRecoveryInterrupted({ database, files }: Journal): Promise<boolean> {
   const { revision } = await database.getState();
   const quarantinedNames = await files.listFileNames('quarantine');
-  if (revision === 0 && quarantinedNames.length > 0) {
-    throw new JournalError('corrupt', 'The journal was moved to quarantine and not replaced');
-  }
+  return revision === 0 && quarantinedNames.length > 0;
 }
 
 export async function openJournal(services: JournalServices): Promise<OpenedJournal> {
@@ -24,7 +22,9 @@ export async function openJournal(services: JournalServices): Promise<OpenedJour
   const journal = createJournal(services, database);
   try {
     const settings = await getSettings(journal);
-    if (!settings.onboarded) await assertNoInterruptedRecovery(journal);
+    if (!settings.onboarded && (await isRecoveryInterrupted(journal))) {
+      throw new JournalError('corrupt', 'The journal was moved to quarantine and not replaced');
+    }
     return { journal, settings };
   } catch (error) {
     await database.close();

@@ -79,11 +79,30 @@ describe('recoverJournal', () => {
   });
 });
 
+async function interruptRecovery() {
+  jest.spyOn(services.driver, 'copyDatabase').mockRejectedValueOnce(new Error('ENOSPC'));
+  const preview = await previewSnapshot(services, snapshot);
+  await recoverJournal(services, preview).catch(() => undefined);
+}
+
+async function readSharedBytes() {
+  await openJournal(services).catch(() => undefined);
+  await shareDamagedJournal(services);
+  return fs.readFileSync(services.sharer.sharedFiles[0].path);
+}
+
 describe('after a recovery that stopped once the damaged file was moved', () => {
-  beforeEach(async () => {
-    jest.spyOn(services.driver, 'copyDatabase').mockRejectedValueOnce(new Error('ENOSPC'));
-    const preview = await previewSnapshot(services, snapshot);
-    await recoverJournal(services, preview).catch(() => undefined);
+  beforeEach(interruptRecovery);
+
+  test('shareDamagedJournal shares the quarantined file', async () => {
+    expect((await readSharedBytes()).equals(damagedBytes)).toBe(true);
+  });
+
+  test('shareDamagedJournal shares the same file after a second interruption', async () => {
+    await openJournal(services).catch(() => undefined);
+    await interruptRecovery();
+
+    expect((await readSharedBytes()).equals(damagedBytes)).toBe(true);
   });
 
   test('openJournal rejects instead of starting empty', async () => {
@@ -107,6 +126,14 @@ test('a journal that is recovered and then erased opens as on first launch', asy
   await journal.database.close();
 
   expect((await openJournal(services)).settings.onboarded).toBe(false);
+});
+
+test('shareDamagedJournal ignores the quarantined file of a completed recovery', async () => {
+  await recoverJournal(services, await previewSnapshot(services, snapshot));
+  const expectedBytes = readJournalBytes(services).fill(0xee, 0, 100);
+  fs.writeFileSync(getJournalPath(services.rootDirectory), expectedBytes);
+
+  expect((await readSharedBytes()).equals(expectedBytes)).toBe(true);
 });
 
 test('shareDamagedJournal shares a byte-for-byte copy', async () => {
