@@ -1,7 +1,9 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { MAX_COLUMN_WIDTH, SPACING } from '@/lib/theme/metrics';
+
+import { useRequiredContext } from './useRequiredContext';
 
 const COMPACT_WIDTH = 328;
 
@@ -10,8 +12,8 @@ export const ScreenWidthContext = createContext<number | null>(null);
 
 /** Measures the centred column that holds a screen's content. */
 export function useColumn() {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const screenWidth = use(ScreenWidthContext) ?? windowWidth;
+  const { fontScale } = useWindowDimensions();
+  const screenWidth = useRequiredContext(ScreenWidthContext, 'ScreenWidthContext');
   const width = Math.min(screenWidth - 2 * SPACING.section, MAX_COLUMN_WIDTH);
   return {
     width,

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { useColors } from '@/hooks/useColors';
 import type { ColorRole } from '@/lib/theme/colors';
+import { TRANSITION_DURATION_MS } from '@/lib/theme/metrics';
 
 const BAR_HEIGHT = 8;
 
@@ -12,12 +13,21 @@ type Props = { fraction: number; color: ColorRole };
 export function ProgressBar({ fraction, color }: Props) {
   const colors = useColors();
   const width = `${Math.min(Math.max(fraction, 0), 1) * 100}%` as const;
-  // withTiming jumps to the target when the system reduces motion.
-  const animatedStyle = useAnimatedStyle(() => ({ width: withTiming(width) }));
+  const transitionDuration = useReducedMotion() ? 0 : TRANSITION_DURATION_MS;
 
   return (
     <View aria-hidden style={[styles.bar, { backgroundColor: colors.track }]}>
-      <Animated.View style={[styles.bar, { backgroundColor: colors[color] }, animatedStyle]} />
+      <Animated.View
+        style={[
+          styles.bar,
+          {
+            backgroundColor: colors[color],
+            width,
+            transitionProperty: 'width',
+            transitionDuration,
+          },
+        ]}
+      />
     </View>
   );
 }

@@ -67,3 +67,15 @@ test('a swipe deletes an entry after a confirmation', async ({ app }) => {
   await expect(app.entries.dayHeaders).toHaveText(['Today€10.00']);
   await expect(app.getButton('Delete')).toBeHidden();
 });
+
+test('tapping a swiped row closes it without opening the entry', async ({ app }) => {
+  await app.launchWithJournal((journal) => seedExpenses(journal, [{ note: 'Bread' }]), {
+    path: '/entries',
+  });
+  await app.entries.swipeLeft(app.entries.rows);
+
+  await app.pressButton('Dismiss');
+
+  await expect(app.getButton('Delete')).toBeHidden();
+  await expect(app.entries.rows).toHaveText([/Bread/]);
+});

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Dimensions, Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -22,7 +22,7 @@ type Props = { children: ReactNode };
 export function OverlayHost({ children }: Props) {
   const isFocused = useIsFocused();
   const [modalCount, setModalCount] = useState(0);
-  const [screenWidth, setScreenWidth] = useState<number | null>(null);
+  const [screenWidth, setScreenWidth] = useState(() => Dimensions.get('window').width);
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
   const resolveRef = useRef<(isConfirmed: boolean) => void>(null);
 

@@ -24,6 +24,8 @@ type Props<Item> = Pick<FlashListProps<Item>, 'stickyHeaderIndices' | 'onEndReac
   pageKey?: string;
 };
 
+/** How far beyond the viewport rows are mounted. */
+const DRAW_DISTANCE = 250;
 /** How many screens before the end of the list `onEndReached` is called. */
 const END_REACHED_THRESHOLD = 3;
 // Anchoring to the first visible row would hide a row added above it.
@@ -54,6 +56,7 @@ export function ListScreen<Item extends ListItem>(props: Props<Item>) {
           </View>
         )}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        drawDistance={DRAW_DISTANCE}
         onEndReachedThreshold={END_REACHED_THRESHOLD}
         onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
         onScrollBeginDrag={Keyboard.dismiss}
