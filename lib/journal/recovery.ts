@@ -12,7 +12,7 @@ const EMPTY_JOURNAL_LOCATION: FileLocation = { directory: 'imports', name: 'empt
 /** Returns the file that an interrupted recovery moved, or null if the journal was not moved. */
 async function findQuarantinedJournal(services: JournalServices): Promise<FileLocation | null> {
   const fileNames = await services.files.listFileNames('quarantine');
-  // Names start with the date. The directory also holds WAL files.
+  // The directory also holds WAL files.
   const name = fileNames
     .filter((fileName) => fileName.endsWith('.db'))
     .sort()

@@ -54,8 +54,9 @@ export async function listSnapshots({
     .sort((first, second) => second.sequenceNumber - first.sequenceNumber);
 }
 
-export function generateQuarantineLocation(services: JournalServices): FileLocation {
-  return { directory: 'quarantine', name: `${getToday(services)}-${services.ids.generateId()}.db` };
+/** The names sort chronologically. */
+export function generateQuarantineLocation({ clock }: JournalServices): FileLocation {
+  return { directory: 'quarantine', name: `misoka-damaged-${clock.getNow().getTime()}.db` };
 }
 
 async function createSnapshot(journal: Journal, reason: SnapshotReason): Promise<void> {
