@@ -38,12 +38,6 @@ function createPlatformProject(platform) {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    moduleNameMapper: {
-      ...sharedConfig.moduleNameMapper,
-      // The entry that Metro resolves. Babel cannot detect the worklets in the CommonJS build.
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-    },
     // Merged with the preset's transform, which does not cover this extension.
     transform: { '\\.mjs$': 'babel-jest' },
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/lib/device/**/*.test.ts'],
@@ -55,6 +49,7 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {

@@ -1,3 +1,4 @@
+const os = require('node:os');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
@@ -5,6 +6,8 @@ const phoneConfig = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
+// Metro's default leaves one of two cores idle.
+config.maxWorkers = os.availableParallelism();
 config.watchFolders = [path.dirname(__dirname)];
 
 // The browser tests then run modules transformed with the phone's options.

@@ -16,3 +16,10 @@
 #root :is(input:not([type='date'], [type='time']), textarea, [tabindex='-1']) {
   outline: none;
 }
+
+/* Paper's browser ripple ignores reduced motion, which the system applies on a phone. */
+@media (prefers-reduced-motion: reduce) {
+  #root * {
+    transition: none !important;
+  }
+}
