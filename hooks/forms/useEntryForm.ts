@@ -70,6 +70,12 @@ export function useEntryForm({ entry, initialDate }: Options) {
   });
   const { runFormAction, leaveForm } = useFormExit(form.dirty);
 
+  // Depends on `setValues` rather than `form`, so typing does not re-render the suggestions.
+  const { setValues } = form;
+  function applySuggestion(suggestion: Entry): void {
+    void setValues(({ date }) => ({ ...toFormValues(suggestion), date }));
+  }
+
   function submitEntry(handleInput: (input: EntryInput) => Promise<void>): void {
     runFormAction(async () => {
       const input: EntryInput | undefined = await form.submitForm();
@@ -81,8 +87,7 @@ export function useEntryForm({ entry, initialDate }: Options) {
     form,
     amountOptions,
 
-    applySuggestion: (suggestion: Entry) =>
-      void form.setValues({ ...toFormValues(suggestion), date: form.values.date }),
+    applySuggestion,
 
     saveAndClose: () =>
       submitEntry(async (input) => {
