@@ -17,7 +17,7 @@ export type ReflectionAnswers = Record<TextAnswerName, string> & {
 
 export type Reflection = ReflectionAnswers & {
   monthId: string;
-  /** null until the reflection is first finished. Reopening the month keeps it. */
+  /** null while the reflection is in progress. Reopening the month keeps it. */
   completedAt: string | null;
 };
 

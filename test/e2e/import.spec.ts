@@ -82,7 +82,7 @@ test('the preview lists each row left out with its line and reason', async ({ ap
   await expect(app.getText('In another currency').locator('..')).toContainText('Line 4');
 });
 
-test('rows that would distort the figures go in only when ticked', async ({ app }) => {
+test('rows that would distort the figures are imported only when checked', async ({ app }) => {
   await launchImport(
     app,
     [

@@ -39,6 +39,7 @@ export const SELECT_ENTRY_ROWS = sql`
   select json_array(${INPUT_COLUMNS}, ${entries.id}, ${entries.createdAt}, ${entries.updatedAt}) as item
   from ${entries}`;
 
+/** Repeats `toEntryInput`, because spreading its result would copy every row of a page. */
 export function toEntry(row: EntryRow): Entry {
   return {
     type: row[0],

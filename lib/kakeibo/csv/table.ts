@@ -1,10 +1,10 @@
+import { proposeMapping } from './columnProposal';
 import { findCategoryColumns, mergeCategoryHeaders, splitCategoryCells } from './categoryColumns';
 import {
   assignColumnRole,
   countHeaderRoles,
   isAmountCell,
   isDateHeader,
-  proposeMapping,
   type ColumnMapping,
   type CsvColumn,
 } from './columns';
