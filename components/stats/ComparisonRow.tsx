@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { NamedAmount } from '@/components/ui/NamedAmount';
 import { sharedStyles } from '@/components/ui/sharedStyles';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
@@ -24,17 +25,7 @@ export function ComparisonRow({ icon, name, comparison, onPress }: Props) {
 
   return (
     <Touchable onPress={onPress} style={sharedStyles.rowPadding}>
-      <View style={sharedStyles.spreadRow}>
-        <View style={sharedStyles.tightRow}>
-          {icon}
-          <Typography variant="heading" style={sharedStyles.shrink}>
-            {name}
-          </Typography>
-        </View>
-        <Typography variant="label" isNumeric>
-          {formatMoneyChange(deltaMinor)}
-        </Typography>
-      </View>
+      <NamedAmount icon={icon} name={name} value={formatMoneyChange(deltaMinor)} />
       <View style={[sharedStyles.spreadRow, { marginTop: 2 }]}>
         <Typography variant="caption" style={sharedStyles.shrink}>
           {t('stats.fromTo', {

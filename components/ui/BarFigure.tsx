@@ -1,16 +1,12 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorRole } from '@/lib/theme/colors';
 
+import { NamedAmount, type NamedAmountProps } from './NamedAmount';
 import { ProgressBar } from './ProgressBar';
-import { sharedStyles } from './sharedStyles';
 import { Typography } from './Typography';
 
-type Props = {
-  icon?: ReactNode;
-  name: string;
-  value: string;
+type Props = NamedAmountProps & {
   fraction: number;
   color: ColorRole;
   caption?: string;
@@ -18,20 +14,10 @@ type Props = {
 };
 
 /** A name and an amount over a bar and its caption. */
-export function BarFigure({ icon, name, value, fraction, color, caption, captionColor }: Props) {
+export function BarFigure({ fraction, color, caption, captionColor, ...amountProps }: Props) {
   return (
     <View style={styles.container}>
-      <View style={sharedStyles.spreadRow}>
-        <View style={sharedStyles.tightRow}>
-          {icon}
-          <Typography variant="heading" style={sharedStyles.shrink}>
-            {name}
-          </Typography>
-        </View>
-        <Typography variant="label" isNumeric>
-          {value}
-        </Typography>
-      </View>
+      <NamedAmount {...amountProps} />
       <ProgressBar fraction={fraction} color={color} />
       {caption ? (
         <Typography variant="caption" color={captionColor}>

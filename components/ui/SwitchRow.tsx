@@ -23,8 +23,8 @@ export function SwitchRow({ icon, title, isOn, onChange }: Props) {
         <InertView isInert>
           <Switch
             value={isOn}
-            color={colors.onAccent}
-            thumbColor={colors.card}
+            color={colors.switchThumb}
+            thumbColor={colors.switchThumb}
             trackColor={{ false: colors.muted, true: colors.positive }}
             ios_backgroundColor={colors.muted}
           />

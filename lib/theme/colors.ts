@@ -17,6 +17,7 @@ const LIGHT_COLORS = {
   wants: '#B45309',
   culture: '#0F766E',
   unexpected: '#9D2A9B',
+  switchThumb: '#FFFFFF',
   // Translucent, so a press shows on the page, on a card and on the accent.
   pressed: 'rgba(128, 138, 150, 0.2)',
   backdrop: 'rgba(18, 20, 24, 0.45)',
@@ -42,6 +43,7 @@ const DARK_COLORS: Colors = {
   wants: '#FBBF24',
   culture: '#5EEAD4',
   unexpected: '#F0ABFC',
+  switchThumb: '#FFFFFF',
   pressed: 'rgba(128, 138, 150, 0.2)',
   backdrop: 'rgba(0, 0, 0, 0.65)',
 };

@@ -9,6 +9,7 @@ import { SPACING } from '@/lib/theme/metrics';
 import { Card } from '../Card';
 import { Backdrop } from './Backdrop';
 import { ModalTitle } from './ModalTitle';
+import { ModalView } from './ModalView';
 import { ToastOutlet } from './ToastOutlet';
 import { useModalFocus } from './useModalFocus';
 
@@ -32,14 +33,7 @@ export function DialogContent({ title, actions, onDismiss, isForm, children }: P
     <>
       <Backdrop onPress={isForm ? Keyboard.dismiss : onDismiss} />
       <View style={[styles.viewport, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          collapsable={false}
-          onAccessibilityEscape={onDismiss}
-          style={styles.dialog}
-        >
+        <ModalView title={title} onDismiss={onDismiss} style={styles.dialog}>
           <Card background="page" style={styles.card}>
             <ModalTitle ref={isForm ? undefined : focusOnce}>{title}</ModalTitle>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -47,7 +41,7 @@ export function DialogContent({ title, actions, onDismiss, isForm, children }: P
             </ScrollView>
             <View style={styles.actions}>{actions}</View>
           </Card>
-        </View>
+        </ModalView>
         <ToastOutlet position={{ bottom: SPACING.inner }} />
       </View>
     </>

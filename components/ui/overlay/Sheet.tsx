@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
@@ -11,6 +11,7 @@ import { CORNER_RADIUS, SPACING } from '@/lib/theme/metrics';
 import { ScreenFooter } from '../screen/ScreenFooter';
 import { Backdrop } from './Backdrop';
 import { ModalTitle } from './ModalTitle';
+import { ModalView } from './ModalView';
 import { useModalFocus } from './useModalFocus';
 
 const SNAP_POINTS = ['90%'];
@@ -21,6 +22,7 @@ type Props = { title: string; actions: ReactNode; onDismiss: () => void; childre
 export function Sheet({ title, actions, onDismiss, children }: Props) {
   const colors = useColors();
   const { margin } = useColumn();
+  const titleRef = useRef<View>(null);
   const focusOnce = useModalFocus();
   useAndroidBack(true, onDismiss);
 
@@ -31,6 +33,10 @@ export function Sheet({ title, actions, onDismiss, children }: Props) {
         snapPoints={SNAP_POINTS}
         enableDynamicSizing={false}
         enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
+        // The title is off screen until the sheet has opened.
+        onChange={() => focusOnce(titleRef.current)}
         onClose={onDismiss}
         // The defaults are sliders with English labels, and they hide the content from VoiceOver.
         accessible={false}
@@ -39,23 +45,20 @@ export function Sheet({ title, actions, onDismiss, children }: Props) {
         backgroundComponent={null}
         handleComponent={null}
       >
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          collapsable={false}
-          onAccessibilityEscape={onDismiss}
+        <ModalView
+          title={title}
+          onDismiss={onDismiss}
           style={[styles.sheet, { backgroundColor: colors.page }]}
         >
           <View style={[styles.handle, { backgroundColor: colors.muted }]} />
           <BottomSheetScrollView>
             <View style={[styles.content, { paddingHorizontal: margin }]}>
-              <ModalTitle ref={focusOnce}>{title}</ModalTitle>
+              <ModalTitle ref={titleRef}>{title}</ModalTitle>
               {children}
             </View>
           </BottomSheetScrollView>
           <ScreenFooter>{actions}</ScreenFooter>
-        </View>
+        </ModalView>
       </BottomSheet>
     </Portal>
   );

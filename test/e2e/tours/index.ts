@@ -5,8 +5,8 @@ import { tourSampleJournal } from './sampleJournal';
 import { tourSettings } from './settings';
 
 /**
- * Together the tours show every screen, sheet and dialog. Screenshots, accessibility checks and
- * layout checks all run them, so a screen added to a tour is covered by all three.
+ * Together the tours show every screen, sheet and dialog except the import's progress. Screenshots,
+ * accessibility checks and layout checks all run them, so one addition covers a new screen.
  */
 export const TOURS = {
   'first launch': tourFirstLaunch,
