@@ -20,23 +20,25 @@ export class EntriesPage extends BasePage {
     return this.rows.filter({ has: this.page.getByText(note, { exact: true }) });
   }
 
-  /** Scrolls down one screen at a time until the row with `note` is mounted, then centers it. */
+  /** Scrolls down until the row with `note` is on screen, and centers it. */
   async scrollToRow(note: string): Promise<void> {
-    const row = this.getRow(note);
-    const scrollUnlessMounted = async () => {
-      if (await row.isVisible()) return true;
-      // Rows mount after the scroll event, so scrolling past a blank screen could skip `row`.
-      await this.list.evaluate((list) => {
+    // A row mounted beyond the viewport may be recycled at any time, so each step is one evaluation.
+    const scrollTowardRow = () =>
+      this.list.evaluate((list, expectedText) => {
         const { top, bottom } = list.getBoundingClientRect();
-        const isRendered = [...list.querySelectorAll('[data-testid=entry-row]')].some(
-          (element) => element.getBoundingClientRect().top > (top + 3 * bottom) / 4,
-        );
-        if (isRendered) list.scrollTop += list.clientHeight;
-      });
-      return false;
-    };
-    await expect.poll(scrollUnlessMounted, { intervals: [20], timeout: 60_000 }).toBe(true);
-    await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+        const getTop = (element: Element) => element.getBoundingClientRect().top;
+        const texts = [...list.querySelectorAll('[data-testid=entry-row] [dir]')];
+        const title = texts.find((text) => text.textContent === expectedText);
+        if (title && getTop(title) > top && getTop(title) < bottom) {
+          title.scrollIntoView({ block: 'center' });
+          return true;
+        }
+        // Rows mount after the scroll event, so scrolling past a blank screen could skip the row.
+        const isRendered = texts.some((text) => getTop(text) > (top + 3 * bottom) / 4);
+        if (isRendered) list.scrollTop += list.clientHeight / 2;
+        return false;
+      }, note);
+    await expect.poll(scrollTowardRow, { intervals: [20], timeout: 60_000 }).toBe(true);
   }
 
   async swipeLeft(row: Locator): Promise<void> {
