@@ -15,10 +15,10 @@ import {
   listUnansweredQuestions,
   type FormatAnswers,
 } from '@/lib/kakeibo/csv/format';
-import { rescaleAmount } from '@/lib/kakeibo/csv/preview';
 import { MAX_CSV_BYTE_COUNT, readCsvTable } from '@/lib/kakeibo/csv/table';
 import { parseValues, type ParsedFile } from '@/lib/kakeibo/csv/values';
 import { CURRENCY_CODES, getCurrency, type CurrencyCode } from '@/lib/kakeibo/currencies';
+import { rescaleAmount } from '@/lib/kakeibo/money';
 
 const USAGE = `Usage: npm run -s csv:read -- FILE [CURRENCY] [--date-order ${DATE_ORDERS.join('|')}]
   [--decimal-separator ${DECIMAL_SEPARATORS.join('|')}] [--expense-sign ${EXPENSE_SIGNS.join('|')}]`;

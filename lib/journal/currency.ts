@@ -1,6 +1,6 @@
 import { ALL_DATES, getMonthOf } from '@/lib/kakeibo/calendar';
 import { getCurrency, type CurrencyCode } from '@/lib/kakeibo/currencies';
-import { RESCALE_FACTOR } from '@/lib/kakeibo/money';
+import { rescaleAmount } from '@/lib/kakeibo/money';
 import { listPlanAmounts } from '@/lib/kakeibo/plan';
 import type { Settings } from '@/lib/kakeibo/settings';
 import type { Repository } from '@/lib/ports';
@@ -48,6 +48,6 @@ export function getExampleHundredths(journal: Journal): Promise<number | null> {
     const { storedDecimals } = await repository.getSettings();
     const amountMinor = await findExampleAmountMinor(repository);
     if (amountMinor === undefined) return null;
-    return storedDecimals === 2 ? amountMinor : amountMinor * RESCALE_FACTOR;
+    return rescaleAmount(amountMinor, storedDecimals, 2);
   });
 }

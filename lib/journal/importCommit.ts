@@ -1,10 +1,10 @@
 import { getMonthOf, type Month } from '@/lib/kakeibo/calendar';
 import { forEachBatch, forEachInBatches } from '@/lib/kakeibo/csv/batches';
 import type { ImportCandidate } from '@/lib/kakeibo/csv/candidates';
-import { rescaleAmount, type ImportPreview } from '@/lib/kakeibo/csv/preview';
+import type { ImportPreview } from '@/lib/kakeibo/csv/preview';
 import type { DecimalCount } from '@/lib/kakeibo/currencies';
 import type { Entry } from '@/lib/kakeibo/entry';
-import { RESCALE_FACTOR } from '@/lib/kakeibo/money';
+import { RESCALE_FACTOR, rescaleAmount } from '@/lib/kakeibo/money';
 import { DEFAULT_TAG_EMOJI, getTagNameKey } from '@/lib/kakeibo/tag';
 import type { Repository } from '@/lib/ports';
 

@@ -17,6 +17,15 @@ export const RESCALE_FACTOR = 100;
 /** The largest amount a currency change can produce. */
 export const MAX_STORED_AMOUNT_MINOR = MAX_NEW_AMOUNT * RESCALE_FACTOR;
 
+export function rescaleAmount(
+  amountMinor: number,
+  sourceDecimals: DecimalCount,
+  targetDecimals: DecimalCount,
+): number {
+  if (sourceDecimals === targetDecimals) return amountMinor;
+  return targetDecimals === 0 ? amountMinor / RESCALE_FACTOR : amountMinor * RESCALE_FACTOR;
+}
+
 export function getMaxNewAmountMinor({ currencyCode, storedDecimals }: Denomination): number {
   return MAX_NEW_AMOUNT * 10 ** (storedDecimals - getCurrency(currencyCode).decimals);
 }

@@ -1,7 +1,7 @@
 import { getMonthOf, type Month } from '../calendar';
 import type { DecimalCount } from '../currencies';
 import type { EntryInput } from '../entry';
-import { RESCALE_FACTOR, type Denomination } from '../money';
+import { rescaleAmount, type Denomination } from '../money';
 import { isPlanFinished, type MonthPlan } from '../plan';
 import { forEachInBatches } from './batches';
 import { buildCandidates, type ExclusionReason, type ImportCandidate } from './candidates';
@@ -41,15 +41,6 @@ export type SelectionTotals = {
   /** The closed months that importing the selection would reopen. */
   closedMonths: Month[];
 };
-
-export function rescaleAmount(
-  amountMinor: number,
-  sourceDecimals: DecimalCount,
-  targetDecimals: DecimalCount,
-): number {
-  if (sourceDecimals === targetDecimals) return amountMinor;
-  return targetDecimals === 0 ? amountMinor / RESCALE_FACTOR : amountMinor * RESCALE_FACTOR;
-}
 
 export async function buildPreview(
   file: ParsedFile,
