@@ -35,11 +35,13 @@ export function PreviewScreen({ preview, onBack, onImported }: Props) {
     onStale: onBack,
   });
 
-  const { closedMonths } = sumSelection(preview, checkedIds);
+  const checkedTotals = sumSelection(preview, checkedIds);
+  const { closedMonths } = checkedTotals;
   const selection =
     reopenMonths || closedMonths.length === 0
       ? checkedIds
       : deselectClosedMonths(preview, checkedIds);
+  const totals = selection === checkedIds ? checkedTotals : sumSelection(preview, selection);
 
   function toggleCandidate(id: number) {
     const ids = new Set(checkedIds);
@@ -99,7 +101,7 @@ export function PreviewScreen({ preview, onBack, onImported }: Props) {
         slots={{ headerLeft: <CloseButton />, footer }}
         header={
           <PreviewSummary
-            totals={sumSelection(preview, selection)}
+            totals={totals}
             skippedCount={preview.skippedCount}
             closedMonths={closedMonths}
             reopenMonths={reopenMonths}
