@@ -4,7 +4,7 @@ import type { SqlConnection, SqlValue } from '@/lib/ports';
 
 export type SqliteConnection = SqlConnection & { handle: SQLiteDatabase };
 
-/** Bounds the cache, because every length of an IN list is a different statement. */
+/** Bounds the cache, because every row count of a multi-row INSERT is a different statement. */
 export const MAX_CACHED_STATEMENT_COUNT = 100;
 
 /** SQLite always frees the statement; a rejection only repeats its last execution error. */
